@@ -1,0 +1,52 @@
+import {
+  emptyRecords,
+  withChanges,
+  type Change,
+  type RecordKey,
+  type Records,
+} from "../records";
+import { localStateSchema, type LocalState } from "./local-state";
+
+/** A record that waits to be sent. What goes out is its current version, so edits coalesce. */
+export interface Unsent {
+  /** The version that the server last had, or null for a record that it has never seen. */
+  base: Change | null;
+}
+
+/** Everything that a device stores. */
+export interface DeviceData {
+  records: Records;
+  outbox: ReadonlyMap<RecordKey, Unsent>;
+  local: LocalState;
+}
+
+/** One step from a `DeviceData` to the next. It is saved whole or not at all. */
+export interface DevicePatch {
+  changes?: readonly Change[];
+  /** Taken out before `changes` go in. */
+  dropped?: readonly RecordKey[];
+  /** Null takes a record out of the outbox. */
+  outbox?: ReadonlyMap<RecordKey, Unsent | null>;
+  local?: Partial<LocalState>;
+}
+
+export function emptyDevice(timeZone: string): DeviceData {
+  return { records: emptyRecords(timeZone), outbox: new Map(), local: localStateSchema.parse({}) };
+}
+
+export function applyPatch(data: DeviceData, patch: DevicePatch): DeviceData {
+  let { outbox } = data;
+  if (patch.outbox?.size) {
+    const next = new Map(outbox);
+    for (const [key, unsent] of patch.outbox) {
+      if (unsent) next.set(key, unsent);
+      else next.delete(key);
+    }
+    outbox = next;
+  }
+  return {
+    records: withChanges(data.records, patch.changes ?? [], patch.dropped),
+    outbox,
+    local: patch.local ? { ...data.local, ...patch.local } : data.local,
+  };
+}

@@ -1,0 +1,4 @@
+export * from "./data";
+export * from "./local-state";
+export * from "./patches";
+export * from "./sync-meta";

@@ -1,0 +1,58 @@
+import type { Change } from "../records";
+import { toInstant } from "../time";
+import { fingerprint } from "./content";
+
+/** What a person did outranks what a rollover assumed. */
+const BLOCK_STATE_RANK = { planned: 0, missed: 1, released: 2, done: 3 };
+
+/** How far a stamp may run ahead of the server before it is put down to a wrong clock. */
+const CLOCK_SLACK_MS = 5 * 60_000;
+
+function standing({ kind, record }: Change): number[] {
+  return [
+    Number("deleted" in record && record.deleted),
+    kind === "planBlock" ? BLOCK_STATE_RANK[record.state] : 0,
+    kind === "plan" ? record.planVersion : 0,
+    Date.parse(record.updatedAt),
+  ];
+}
+
+/**
+ * The one merge rule, as a total order over the versions of a record: positive if `one` wins,
+ * negative if `other` does, and zero if they are the same version.
+ */
+export function compareVersions(one: Change, other: Change): number {
+  const others = standing(other);
+  const lead = standing(one)
+    .map((value, index) => value - (others[index] ?? 0))
+    .find((difference) => difference !== 0);
+  if (lead !== undefined) return lead;
+  const [left, right] = [fingerprint(one), fingerprint(other)];
+  return Number(left > right) - Number(left < right);
+}
+
+/** The same content as if it had been written at `time`. */
+export function restamped(change: Change, time: number): Change {
+  const stamp = { updatedAt: toInstant(time), ...(change.kind === "plan" && { planVersion: time }) };
+  return { kind: change.kind, record: { ...change.record, ...stamp } } as Change;
+}
+
+export function stampOf({ kind, record }: Change): number {
+  return kind === "plan" ? record.planVersion : Date.parse(record.updatedAt);
+}
+
+/**
+ * The merge rule as a server applies it. A version that arrived stamped in the future counts, against
+ * a write with a sound stamp, as written when it arrived. So a fast clock locks no record.
+ */
+export function replacesStored(
+  incoming: Change,
+  stored: Change,
+  { storedAt, now }: { storedAt: number; now: number },
+): boolean {
+  const cameEarly = stampOf(stored) > storedAt + CLOCK_SLACK_MS;
+  const isSound = stampOf(incoming) <= now + CLOCK_SLACK_MS;
+  const lead = compareVersions(incoming, stored);
+  if (lead >= 0 || !cameEarly || !isSound) return lead > 0;
+  return compareVersions(incoming, restamped(stored, storedAt - 1)) > 0;
+}

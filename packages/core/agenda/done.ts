@@ -1,0 +1,31 @@
+import type { PlanBlock, Records, Task } from "../records";
+import { toInstant, type Instant } from "../time";
+
+/** A finished task, or a finished part of a task that is still open. */
+export interface DoneEntry {
+  key: string;
+  task: Task;
+  /** Null for a whole task. */
+  part: PlanBlock | null;
+  doneAt: Instant;
+}
+
+/** What was ticked since `since`, whichever day it was planned for, in the order of the ticks. */
+export function doneSince(records: Records, since: number): DoneEntry[] {
+  const from = toInstant(since);
+  const done: DoneEntry[] = [];
+  for (const task of records.task.values()) {
+    const doneAt = task.completedAt;
+    if (doneAt !== null && doneAt >= from && task.status === "done" && !task.deleted) {
+      done.push({ key: task.id, task, part: null, doneAt });
+    }
+  }
+  for (const part of records.planBlock.values()) {
+    if (part.updatedAt < from || part.state !== "done" || part.deleted) continue;
+    const task = records.task.get(part.taskId);
+    if (task?.status === "open" && !task.deleted) {
+      done.push({ key: part.id, task, part, doneAt: part.updatedAt });
+    }
+  }
+  return done.sort((a, b) => Date.parse(a.doneAt) - Date.parse(b.doneAt));
+}

@@ -1,0 +1,63 @@
+import type { Span } from "../planner";
+import { MINUTE_MS } from "../time";
+import { dayAgenda, type BusyEntry, type DayAgenda, type PlanView } from "./day";
+import { doneSince, type DoneEntry } from "./done";
+import { plannedEntries, type BlockEntry } from "./entries";
+import { clip, minutesIn } from "./spans";
+
+/** Free window time between two entries. */
+export interface GapEntry {
+  kind: "gap";
+  key: string;
+  minutes: number;
+}
+
+export type AgendaEntry = BlockEntry | BusyEntry | GapEntry;
+
+export interface TodayAgenda {
+  day: DayAgenda;
+  /** Blocks that ended without a tick. */
+  earlier: BlockEntry[];
+  /** The running block, or the first one if it is about to start. */
+  current: BlockEntry | null;
+  /** The rest of the day. */
+  next: AgendaEntry[];
+  done: DoneEntry[];
+  /** All of today's blocks that wait for a tick. */
+  open: BlockEntry[];
+  /** The first block of a later day, once today has none ahead. */
+  comesNext: BlockEntry | null;
+}
+
+/** New blocks start on the next five-minute mark, and should not wait for it to become current. */
+const ABOUT_TO_START_MS = 5 * MINUTE_MS;
+const SHORTEST_GAP_MIN = 10;
+
+function withGaps(entries: DayAgenda["entries"], free: readonly Span[]): AgendaEntry[] {
+  return entries.flatMap((entry, index): AgendaEntry[] => {
+    const minutes = minutesIn(clip(free, { start: entries[index - 1]?.start ?? 0, end: entry.start }));
+    if (minutes < SHORTEST_GAP_MIN) return [entry];
+    return [{ kind: "gap", key: `before ${entry.key}`, minutes }, entry];
+  });
+}
+
+export function todayAgenda(view: PlanView): TodayAgenda {
+  const { records, outlook, now } = view;
+  const [today] = outlook.days;
+  if (!today) throw new Error("An outlook begins with today");
+  const day = dayAgenda(view, today);
+
+  const open = day.entries.filter((entry) => entry.kind === "block");
+  const first = open.find((entry) => entry.end > now);
+  const current = first && first.start <= now + ABOUT_TO_START_MS ? first : null;
+  const rest = day.entries.filter((entry) => entry.end > now && entry !== current);
+  return {
+    day,
+    earlier: open.filter((entry) => entry.end <= now),
+    current,
+    next: withGaps(rest, day.free),
+    done: doneSince(records, day.start),
+    open,
+    comesNext: first ? null : (plannedEntries(records).find((entry) => entry.end > now) ?? null),
+  };
+}

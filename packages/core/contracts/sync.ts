@@ -1,0 +1,73 @@
+import { z } from "zod";
+
+import { KINDS, parseInput, RECORD_SCHEMAS, type Change } from "../records";
+
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_PUSH_OPS = 500;
+export const MAX_PUSH_BYTES = 8 * MEGABYTE;
+export const MAX_RECORD_BYTES = 2 * MEGABYTE;
+
+/** The event stream's only event. It means "pull now". */
+export const CHANGE_EVENT = "change";
+/** A stream carries a comment this often, so a longer silence means that it is dead. */
+export const HEARTBEAT_MS = 25_000;
+
+const opSchema = z.object(
+  {
+    kind: z.enum(KINDS, `kind must be one of ${KINDS.join(", ")}`),
+    record: z.custom<object>(
+      (record) => typeof record === "object" && record !== null,
+      "record must be an object",
+    ),
+  },
+  "An op must be an object with a kind and a record",
+);
+
+/** Checks one `{kind, record}` from the wire, or throws an `InputError` that names its fault. */
+export function readChange(op: unknown): Change {
+  const { kind, record } = parseInput(opSchema, op);
+  return { kind, record: parseInput(RECORD_SCHEMAS[kind], record) } as Change;
+}
+
+/** Left to `readChange`, one at a time, so that a bad record never stops the others. */
+const wireChangeSchema = z.unknown().describe("A {kind, record} pair.");
+
+export const pushSchema = z.object({
+  ops: z
+    .array(wireChangeSchema, "ops must be a list")
+    .max(MAX_PUSH_OPS, `ops must hold at most ${MAX_PUSH_OPS} changes`),
+});
+
+const refusedOpSchema = z.object({
+  index: z.int().describe("The op's place in the request."),
+  kind: z.string().nullable(),
+  id: z.string().nullable(),
+  code: z.enum(["invalid", "too_large", "account_full"]),
+  reason: z.string().describe("Written for the user."),
+  field: z.string().optional(),
+});
+export type RefusedOp = z.infer<typeof refusedOpSchema>;
+
+export const pushAnswerSchema = z.object({
+  refused: z.array(refusedOpSchema),
+  winners: z
+    .array(wireChangeSchema)
+    .describe("The stored version of each record whose write lost or was stamped anew."),
+  serverTime: z.iso.datetime(),
+});
+export type PushAnswer = z.infer<typeof pushAnswerSchema>;
+
+export const pullQuerySchema = z.object({
+  since: z.iso
+    .datetime({ offset: true, error: "since must be the pulledAt of an earlier answer" })
+    .optional(),
+});
+
+export const pullAnswerSchema = z.object({
+  changes: z.array(wireChangeSchema),
+  pulledAt: z.iso.datetime().describe("Send it back unchanged as the next since."),
+  hasMore: z.boolean(),
+  serverTime: z.iso.datetime(),
+});
+export type PullAnswer = z.infer<typeof pullAnswerSchema>;

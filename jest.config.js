@@ -4,7 +4,14 @@ const moduleNameMapper = {
 };
 
 /** Libraries that ship only as ES modules, which Jest has to compile. */
-const ES_MODULES = ["temporal-polyfill", "temporal-spec", "temporal-utils", "rrule-temporal", "uuid", "content-disposition"];
+const ES_MODULES = [
+  "temporal-polyfill",
+  "temporal-spec",
+  "temporal-utils",
+  "rrule-temporal",
+  "uuid",
+  "content-disposition",
+];
 
 /** `*.test.ts` runs in plain Node. */
 const node = {

@@ -1,10 +1,4 @@
-import {
-  emptyRecords,
-  withChanges,
-  type Change,
-  type RecordKey,
-  type Records,
-} from "../records";
+import { emptyRecords, withChanges, type Change, type RecordKey, type Records } from "../records";
 import { localStateSchema, type LocalState } from "./local-state";
 
 /** A record that waits to be sent. What goes out is its current version, so edits coalesce. */

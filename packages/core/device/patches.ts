@@ -18,7 +18,11 @@ function queue(data: DeviceData, changes: readonly Change[]): Map<RecordKey, Uns
 }
 
 /** Stamps and queues what an edit changed. */
-export function editPatch(data: DeviceData, edited: readonly Change[], moment: Moment): DevicePatch {
+export function editPatch(
+  data: DeviceData,
+  edited: readonly Change[],
+  moment: Moment,
+): DevicePatch {
   const { ownerId, signedIn } = data.local.sync;
   const changes = edited.flatMap((change) => {
     const previous = lookUp(data.records, keyOf(change))?.record;

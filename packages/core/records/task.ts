@@ -8,6 +8,7 @@ import {
   listedFields,
   textField,
   titleField,
+  UNSTAMPED,
   wholeNumberField,
 } from "./fields";
 import { repeatRuleSchema } from "./repeat-rule";
@@ -58,10 +59,28 @@ export const taskSchema = z.object({
   /** Set on an instance of a repeating task. */
   seriesId: idField("seriesId").nullable().default(null),
   occurrenceDate: dateField("occurrenceDate").nullable().default(null),
+  /** How many dates of its repeat this instance stands for: its own and the missed ones before. */
+  covers: z.int().min(1).default(1),
+  /** A missed instance that a later one covers. It counts as archived for as long as that holds. */
+  lapsed: z.boolean().default(false),
   /** Identifies the imported row that this task came from, so that it is not added twice. */
   importKey: textField("importKey", 64).nullable().default(null),
 });
 export type Task = z.infer<typeof taskSchema>;
+
+/** The task as the user left it, without what each device works out for itself. */
+export function asEntered(task: Task): Task {
+  const status = task.lapsed && task.status === "archived" ? "open" : task.status;
+  return { ...task, status, atRisk: false, rescheduleCount: 0, covers: 1, lapsed: false };
+}
+
+/**
+ * An instance of a repeat that the user has not touched. Every device makes these for itself and
+ * none is synced. They carry no stamp, so they lose to any version that a user saved.
+ */
+export function isGenerated(task: Task): boolean {
+  return task.seriesId !== null && task.updatedAt === UNSTAMPED.updatedAt;
+}
 
 /** A task as the editor, quick add and the importers hand it in. */
 export const taskDraftSchema = z.object({

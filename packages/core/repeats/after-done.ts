@@ -7,7 +7,7 @@ import { beginOf, dateIn, laterOf } from "./patterns";
 /** The one instance that a rule such as "3 days after done" has next, once the last is settled. */
 export function nextAfterDone(records: Records, series: Series, touched: Instance[]): Instance[] {
   const { rule } = series;
-  const own = touched.filter((task) => task.occurrenceDate >= beginOf(series));
+  const own = touched.filter((task) => task.occurrenceDate >= series.startDate);
   if (own.length === 0) return [generateInstance(records, series, beginOf(series))];
   if (own.some(isUnsettled) || own.length >= (rule.count ?? Infinity)) return [];
 

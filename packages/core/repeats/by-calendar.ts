@@ -33,7 +33,11 @@ export function instancesByCalendar(
   { today, lastDate, runningIds }: Horizon,
 ): Instance[] {
   const zone = records.settings.timeZone;
-  const touchedOn = new Map(touched.map((task) => [task.occurrenceDate, task]));
+  const touchedOn = new Map<IsoDate, Instance>();
+  for (const task of touched) {
+    const rival = touchedOn.get(task.occurrenceDate);
+    if (!rival || rival.id < task.id) touchedOn.set(task.occurrenceDate, task);
+  }
   const isFree = (date: IsoDate): boolean => !touchedOn.has(date);
 
   // The latest date to arrive covers the missed ones, unless it was settled ahead of time.

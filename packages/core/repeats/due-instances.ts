@@ -1,6 +1,7 @@
 import { dequal } from "dequal";
 
 import {
+  asEntered,
   isGenerated,
   withChanges,
   type Change,
@@ -8,6 +9,7 @@ import {
   type RecordKey,
   type Records,
   type Series,
+  type Task,
 } from "../records";
 import { addDays, dateAt, toInstant, type IsoDate } from "../time";
 import { nextAfterDone } from "./after-done";
@@ -25,9 +27,9 @@ function wantedInstances(
   series: Series,
   stored: Instance[],
   horizon: Horizon,
-): Instance[] {
-  if (series.deleted) return [];
+): Task[] {
   const touched = stored.filter((task) => !isGenerated(task));
+  if (series.deleted) return touched.filter(isUnsettled).map(asEntered);
   const byCalendar = instancesByCalendar(records, series, touched, horizon);
   return series.rule.afterDone
     ? [...byCalendar, ...nextAfterDone(records, series, touched)]

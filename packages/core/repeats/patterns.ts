@@ -6,6 +6,7 @@ import {
   type RepeatRule,
   type Series,
   type Task,
+  type TaskDraft,
 } from "../records";
 import {
   addDays,
@@ -63,8 +64,10 @@ export function dueFrom(date: IsoDate, deadline: Instant | null, zone: string): 
   };
 }
 
+type Model = Omit<TaskDraft, "afterTaskIds" | "repeat">;
+
 /** A repeat counts from the earliest start, else from a deadline that fits the rule, else today. */
-function startDateOf(task: Task, rule: RepeatRule, today: IsoDate, zone: string): IsoDate {
+function startDateOf(task: Model, rule: RepeatRule, today: IsoDate, zone: string): IsoDate {
   if (task.notBefore !== null) return dateIn(task.notBefore, zone);
   if (task.deadline === null || rule.afterDone) return today;
   const dueDate = dateIn(task.deadline, zone);
@@ -72,7 +75,7 @@ function startDateOf(task: Task, rule: RepeatRule, today: IsoDate, zone: string)
 }
 
 /** The pattern that repeats `task`. It applies from the date on which that task falls. */
-export function patternFor(task: Task, rule: RepeatRule, today: IsoDate, zone: string): Pattern {
+export function patternFor(task: Model, rule: RepeatRule, today: IsoDate, zone: string): Pattern {
   const startDate = startDateOf(task, rule, today, zone);
   const [opening] = occurrences(rule, startDate, startDate, END_OF_TIME);
   if (opening === undefined) {

@@ -1,0 +1,2 @@
+export type * from "./holiday-file";
+export * from "./load";

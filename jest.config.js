@@ -4,22 +4,43 @@ const moduleNameMapper = {
 };
 
 /** Libraries that ship only as ES modules, which Jest has to compile. */
-const ES_MODULES = [
-  "temporal-polyfill",
-  "temporal-spec",
-  "temporal-utils",
-  "rrule-temporal",
-  "uuid",
-  "content-disposition",
+const ES_MODULES = ["temporal-[^/]+", "rrule-temporal", "uuid", "content-disposition"];
+const NATIVE_MODULES = [
+  "[^/]*(react-native|expo|navigation)[^/]*",
+  "nativewind",
+  "@shopify",
+  "@bacons",
 ];
+
+const compileOnly = (names) => [`/node_modules/(?!(${names.join("|")})/)`];
 
 /** `*.test.ts` runs in plain Node. */
 const node = {
   displayName: "node",
   testMatch: ["<rootDir>/{packages,apps,dev,test}/**/*.test.ts"],
   transform: { "\\.m?[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
-  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join("|")})/)`],
+  transformIgnorePatterns: compileOnly(ES_MODULES),
   moduleNameMapper,
 };
 
-export default { projects: [node], testTimeout: 60_000 };
+/** `*.test.tsx` runs once as each kind of phone. */
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/{apps/mobile,dev}/**/*.test.tsx"],
+  transform: {
+    "\\.[jt]sx?$": [
+      "babel-jest",
+      {
+        configFile: `${import.meta.dirname}/apps/mobile/babel.config.js`,
+        plugins: ["@babel/plugin-transform-dynamic-import"],
+        caller: { name: "metro", bundler: "metro", platform },
+      },
+    ],
+  },
+  transformIgnorePatterns: compileOnly([...ES_MODULES, ...NATIVE_MODULES]),
+  setupFiles: ["<rootDir>/test/support/native-boundary.ts"],
+  moduleNameMapper,
+});
+
+export default { projects: [node, phone("ios"), phone("android")], testTimeout: 120_000 };

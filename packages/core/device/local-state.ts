@@ -12,6 +12,8 @@ export const localStateSchema = z.object({
   endpointId: z.string().nullable().default(null),
   /** The phone's calendars that count as busy: the phone's id for each, and our Calendar's id. */
   phoneCalendars: z.record(z.string(), z.string()).default({}),
+  /** The titles of this phone's events by their times, which other devices see only as busy. */
+  phoneEventTitles: z.record(z.string(), z.string()).default({}),
   sharesCalendarTitles: z.boolean().default(false),
 });
 export type LocalState = z.infer<typeof localStateSchema>;

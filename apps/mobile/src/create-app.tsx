@@ -1,0 +1,24 @@
+import { ExpoRoot } from "expo-router";
+import Head from "expo-router/head";
+import type { ReactElement } from "react";
+
+import type { Runtime } from "@/state/runtime";
+import { RuntimeContext } from "@/state/runtime-context";
+
+const routes = require.context("./app");
+
+/** The root component, around the runtime that an entry point built from its services. */
+export function createApp(runtime: Runtime): () => ReactElement {
+  // Reading starts while React is still mounting.
+  void runtime.engine.open();
+
+  return function App(): ReactElement {
+    return (
+      <RuntimeContext value={runtime}>
+        <Head.Provider>
+          <ExpoRoot context={routes} />
+        </Head.Provider>
+      </RuntimeContext>
+    );
+  };
+}

@@ -1,0 +1,31 @@
+import { dequal } from "dequal";
+
+import { keyOf, lookUp, stampAfter, type Change, type Edit, type Records } from "../records";
+import { toInstant } from "../time";
+
+type Fields = Record<string, unknown>;
+
+function fieldsBefore(before: Fields, written: Fields): Fields {
+  return Object.fromEntries(
+    Object.entries(before).filter(([field, value]) => !dequal(value, written[field])),
+  );
+}
+
+/**
+ * Takes `changes` back as a new edit, so that it reaches devices that already have them. Only the
+ * fields that they changed go back, and the earlier plan returns with the blocks that it held.
+ */
+export function undoEdit(before: Records, changes: readonly Change[]): Edit {
+  return (records, context) => {
+    const reverted = changes.flatMap((change) => {
+      const current = lookUp(records, keyOf(change))?.record;
+      if (!current || change.kind === "plan") return [];
+      const previous = lookUp(before, keyOf(change))?.record;
+      const fields = previous ? fieldsBefore(previous, change.record) : { deleted: true };
+      return { kind: change.kind, record: { ...current, ...fields } } as Change;
+    });
+    if (records.plan === before.plan) return reverted;
+    const planVersion = Date.parse(stampAfter(toInstant(records.plan.planVersion), context));
+    return [...reverted, { kind: "plan", record: { ...before.plan, planVersion } }];
+  };
+}

@@ -1,0 +1,4 @@
+export * from "./appointments";
+export * from "./blocks-time";
+export { busyTitle, type BusyTime } from "./busy-time";
+export * from "./busy-times";

@@ -64,11 +64,13 @@ function patternsBefore(series: Series, date: IsoDate): Pattern[] {
   return patternsOf(series)
     .filter((pattern) => beginOf(pattern) < date)
     .slice(-MAX_EARLIER_PATTERNS)
-    .map((pattern) => {
-      const { rule } = pattern;
-      const until = rule.until !== null && rule.until < date ? rule.until : addDays(date, -1);
-      return patternSchema.parse({ ...pattern, rule: { ...rule, until } });
-    });
+    .map((pattern) => patternSchema.parse(pattern));
+}
+
+function endedBefore(pattern: Pattern, date: IsoDate): Pattern {
+  const { rule } = pattern;
+  const until = rule.until !== null && rule.until < date ? rule.until : addDays(date, -1);
+  return { ...pattern, rule: { ...rule, until } };
 }
 
 /** Ends a series before this instance, which becomes a plain task. */
@@ -82,7 +84,12 @@ export function stopRepeating(taskId: string): Edit {
     const last = earlier.pop();
     const ending: Change[] =
       last && hasOpenPast(cut, dateAt(now, records.settings.timeZone))
-        ? [{ kind: "series", record: { ...series, ...last, earlier } }]
+        ? [
+            {
+              kind: "series",
+              record: { ...series, ...endedBefore(last, task.occurrenceDate), earlier },
+            },
+          ]
         : [deletion("series", series), ...closePast(cut)];
     return [{ kind: "task", record }, ...ending];
   };
@@ -135,8 +142,9 @@ export function editFollowing(taskId: string, fields: Partial<TaskDraft>): Edit 
     const keepsPast = !moves || hasOpenPast(cut, today);
     const cutDate = begin < task.occurrenceDate ? begin : task.occurrenceDate;
     const earlier = keepsPast ? patternsBefore(series, cutDate) : [];
+    const appliesFrom = keepsPast ? cutDate : begin;
     return [
-      { kind: "series", record: { ...series, ...pattern, earlier } },
+      { kind: "series", record: { ...series, ...pattern, appliesFrom, earlier } },
       { kind: "task", record: moves ? asFirstInstance(task, pattern, today, zone) : task },
       ...(keepsPast ? [] : closePast(cut)),
     ];

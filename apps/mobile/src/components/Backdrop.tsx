@@ -1,0 +1,48 @@
+import { useEffect, type ReactNode } from "react";
+import { KeyboardAvoidingView, View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SETTLE } from "@/lib/motion";
+import { sizes } from "@/theme";
+
+const RISE = 24;
+
+interface Props {
+  placement: "bottom" | "centre";
+  maxWidth?: number;
+  /** A tap beside the content. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Dims the screen, and lets its content rise into the room that the keyboard leaves. */
+export function Backdrop({ placement, maxWidth, onDismiss, children }: Props): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  const offset = useSharedValue(RISE);
+  useEffect(() => offset.set(withTiming(0, SETTLE)), [offset]);
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const isCentred = placement === "centre";
+
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
+      <View
+        className={`flex-1 items-center overflow-hidden ${isCentred ? "justify-center px-[16px]" : "justify-end"}`}
+        style={{
+          paddingTop: top + sizes.gutter,
+          paddingBottom: isCentred ? bottom + sizes.gutter : 0,
+        }}
+      >
+        {/* A bare responder, as a Pressable would take the focus that belongs to the content. */}
+        <View
+          className="absolute inset-0"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onDismiss}
+        />
+        <Animated.View style={[{ width: "100%", maxWidth, flexShrink: 1 }, rising]}>
+          {children}
+        </Animated.View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

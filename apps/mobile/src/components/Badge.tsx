@@ -1,0 +1,39 @@
+import type { Context } from "@hourfern/core/records";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { CONTEXT_LABELS } from "@/lib/labels";
+
+import { AppText } from "./AppText";
+
+const SURFACES = {
+  accent: "bg-tint",
+  work: "bg-work-tint",
+  private: "bg-private-tint",
+  risk: "bg-risk-tint",
+  quiet: "bg-page",
+};
+
+export function Badge({
+  label,
+  tone = "accent",
+}: {
+  label: string;
+  tone?: keyof typeof SURFACES;
+}): ReactNode {
+  return (
+    <View className={`max-w-full rounded-full px-2 py-0.5 ${SURFACES[tone]}`}>
+      <AppText variant="caption" weight="semibold" tone={tone}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+export function ContextChip({ context }: { context: Context }): ReactNode {
+  return <Badge label={CONTEXT_LABELS[context]} tone={context} />;
+}
+
+export function RiskBadge(): ReactNode {
+  return <Badge label="At risk" tone="risk" />;
+}

@@ -1,0 +1,86 @@
+import { useIsFocused } from "expo-router";
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Platform, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useLayout } from "@/lib/use-layout";
+import { usePageTitle } from "@/lib/use-page-title";
+
+import { Backdrop } from "./Backdrop";
+import { IconButton } from "./IconButton";
+import { Layer } from "./Layer";
+import { OverlayHost } from "./OverlayHost";
+import { ScreenHeader } from "./ScreenHeader";
+import { ScrollBody } from "./ScrollBody";
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** The main button, at the end of the header. */
+  action?: ReactNode;
+  footer?: ReactNode;
+  /** False for a screen that brings its own list. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of a modal route: the whole screen on phones, and a dialog on wider screens. */
+export function ModalScreen({
+  title,
+  onClose,
+  action,
+  footer,
+  scroll = true,
+  children,
+}: Props): ReactNode {
+  usePageTitle(title);
+  const isFocused = useIsFocused();
+  const isPhone = useLayout() === "phone";
+  const { top, bottom } = useSafeAreaInsets();
+
+  const content = (
+    <>
+      <ScreenHeader
+        title={title}
+        leading={<IconButton icon="close" label="Close" onPress={onClose} />}
+        actions={action}
+      />
+      {scroll ? (
+        <ScrollBody contentContainerClassName="grow gap-3 px-[16px] pb-4 pt-1">
+          {children}
+        </ScrollBody>
+      ) : (
+        <View className="h-[560px] shrink grow">{children}</View>
+      )}
+      {footer ? <View className="gap-2 px-[16px] pb-4 pt-2">{footer}</View> : null}
+    </>
+  );
+  const screen = (
+    <View className="flex-1" onAccessibilityEscape={onClose}>
+      {isPhone ? (
+        <View className="flex-1 bg-card" style={{ paddingTop: top, paddingBottom: bottom }}>
+          <KeyboardAvoidingView behavior="padding" className="flex-1">
+            {content}
+          </KeyboardAvoidingView>
+        </View>
+      ) : (
+        <Backdrop placement="centre" maxWidth={560} onDismiss={onClose}>
+          <View className="shrink rounded-xl border border-border bg-card px-2 pb-2">
+            {content}
+          </View>
+        </Backdrop>
+      )}
+      {isFocused && <OverlayHost />}
+    </View>
+  );
+
+  // Phones present the route as a modal themselves. In the browser, a layer holds the focus.
+  if (Platform.OS !== "web") return screen;
+  return (
+    isFocused && (
+      <Layer label={title} onClose={onClose}>
+        {screen}
+      </Layer>
+    )
+  );
+}

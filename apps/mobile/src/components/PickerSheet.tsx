@@ -1,0 +1,85 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactNode } from "react";
+
+import { foldText } from "@/lib/search";
+import { sizes } from "@/theme";
+
+import { EmptyState } from "./EmptyState";
+import { Icon } from "./Icon";
+import { Row } from "./Row";
+import { SearchField } from "./SearchField";
+import { Sheet } from "./Sheet";
+
+export interface PickerOption {
+  value: string;
+  label: string;
+  hint?: string;
+  /** More words that find the option, without being shown. */
+  keywords?: string;
+}
+
+interface Props {
+  title: string;
+  searchLabel: string;
+  options: readonly PickerOption[];
+  selected: readonly string[];
+  onPick: (value: string) => void;
+  onClose: () => void;
+  footer?: ReactNode;
+}
+
+/** Options that have every word of the query, those whose label starts with it first. */
+function matching(options: readonly PickerOption[], query: string): readonly PickerOption[] {
+  const wanted = foldText(query.trim());
+  if (wanted === "") return options;
+  const words = wanted.split(/\s+/);
+  const found = options.filter(({ label, hint = "", keywords = "" }) => {
+    const text = foldText(`${label} ${hint} ${keywords}`);
+    return words.every((word) => text.includes(word));
+  });
+  const leads = ({ label }: PickerOption): boolean => foldText(label).startsWith(wanted);
+  return [...found.filter(leads), ...found.filter((option) => !leads(option))];
+}
+
+/** A long list to choose from, with search. */
+export function PickerSheet({
+  searchLabel,
+  options,
+  selected,
+  onPick,
+  ...sheet
+}: Props): ReactNode {
+  const [query, setQuery] = useState("");
+  return (
+    <Sheet scroll={false} {...sheet}>
+      <SearchField
+        label={searchLabel}
+        value={query}
+        onChangeText={setQuery}
+        className="mx-[16px]"
+      />
+      <FlashList
+        data={matching(options, query)}
+        extraData={selected}
+        keyExtractor={({ value }) => value}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom: sizes.gutter }}
+        ListEmptyComponent={
+          <EmptyState icon="search-outline" title="Nothing found" message="Try another spelling." />
+        }
+        renderItem={({ item }) => (
+          <Row
+            label={item.label}
+            hint={item.hint}
+            aria-label={selected.includes(item.value) ? `${item.label}, selected` : undefined}
+            chevron={false}
+            trailing={selected.includes(item.value) && <Icon name="checkmark" tone="accent" />}
+            onPress={() => onPick(item.value)}
+            className="border-b border-border"
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useLayout } from "@/lib/use-layout";
+
+import { AppText } from "./AppText";
+import { Backdrop } from "./Backdrop";
+import { IconButton } from "./IconButton";
+import { Layer } from "./Layer";
+import { OverlayHost } from "./OverlayHost";
+import { ScrollBody } from "./ScrollBody";
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  visible?: boolean;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
+  /** False for a sheet that brings its own list. It then keeps one height. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+function Panel({ title, onClose, footer, scroll = true, children }: Props): ReactNode {
+  const isPhone = useLayout() === "phone";
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Backdrop
+      placement={isPhone ? "bottom" : "centre"}
+      maxWidth={isPhone ? undefined : 480}
+      onDismiss={onClose}
+    >
+      <View
+        onAccessibilityEscape={onClose}
+        className={`shrink border-border bg-card ${isPhone ? "rounded-t-xl" : "rounded-xl border"}`}
+        style={{ paddingBottom: isPhone ? bottom : 0 }}
+      >
+        <View className="flex-row items-center pl-[16px] pr-[6px] pt-2">
+          <AppText heading={2} variant="subheading" className="flex-1">
+            {title}
+          </AppText>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
+        {scroll ? (
+          <ScrollBody className="grow-0" contentContainerClassName="gap-3 px-[16px] pb-4 pt-2">
+            {children}
+          </ScrollBody>
+        ) : (
+          <View className="h-[520px] shrink gap-2 pt-2">{children}</View>
+        )}
+        {footer ? <View className="gap-2 px-[16px] pb-4 pt-1">{footer}</View> : null}
+      </View>
+    </Backdrop>
+  );
+}
+
+/** A bottom sheet on phones, and a dialog on wider screens. */
+export function Sheet({ visible = true, ...props }: Props): ReactNode {
+  if (!visible) return null;
+  return (
+    <Layer label={props.title} onClose={props.onClose}>
+      <Panel {...props} />
+      <OverlayHost />
+    </Layer>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+
+import { SETTLE } from "@/lib/motion";
+
+import type { IconName } from "./Icon";
+import { Row } from "./Row";
+
+const KNOB_TRAVEL = 18;
+
+function Toggle({ isOn }: { isOn: boolean }): ReactNode {
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? KNOB_TRAVEL : 0, SETTLE) }],
+  }));
+  return (
+    <View
+      className={`w-[46px] items-start rounded-full p-[3px] ${isOn ? "bg-accent" : "bg-outline"}`}
+    >
+      <Animated.View style={slide}>
+        <View className="h-[22px] w-[22px] rounded-full bg-card" />
+      </Animated.View>
+    </View>
+  );
+}
+
+interface Props {
+  icon?: IconName;
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** The whole row is the switch, so it has one name and a large target. */
+export function ToggleRow({ value, onChange, ...row }: Props): ReactNode {
+  return (
+    <Row
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={<Toggle isOn={value} />}
+      {...row}
+    />
+  );
+}

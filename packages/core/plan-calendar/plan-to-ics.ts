@@ -2,6 +2,7 @@ import ICAL from "ical.js";
 
 import { OWN_BLOCK_NOTE, OWN_UID_SUFFIX } from "../busy";
 import type { PlanBlock, Records, Task } from "../records";
+import { withPlannedInstances } from "../repeats";
 import type { Instant } from "../time";
 
 // ical.js leaves a continuation's leading space out of the 75 bytes that a line may have.
@@ -44,7 +45,8 @@ const HEADER: Property[] = [
 ];
 
 /** The planned blocks as an iCalendar file. It holds titles and times, and no notes. */
-export function planToIcs({ plan, task }: Pick<Records, "plan" | "task">): string {
+export function planToIcs(records: Records): string {
+  const { plan, task } = withPlannedInstances(records);
   const events = plan.blocks.flatMap((block) => {
     const planned = task.get(block.taskId);
     const isOpen = planned?.status === "open" && !planned.deleted;

@@ -1,0 +1,7 @@
+export { keywordOf, propertiesOf, textOf, type Entry } from "./entry";
+export * from "./import-calendar";
+export * from "./read-calendar";
+export * from "./revisions";
+export * from "./scan";
+export { dateOf, epochOf, parseLength, parseTime, roughMs, timesOf, type IcalTime } from "./times";
+export { zonesOf, type Zones } from "./zones";

@@ -1,0 +1,2 @@
+export * from "./outside-text";
+export * from "./text-file";

@@ -3,8 +3,14 @@ import { localStateSchema, type LocalState } from "./local-state";
 
 /** A record that waits to be sent. What goes out is its current version, so edits coalesce. */
 export interface Unsent {
-  /** The version that the server last had, or null for a record that it has never seen. */
+  /** The version that the edits started from, or null for a new record. */
   base: Change | null;
+  /** Worked out by the app, not asked for by the user. It gives way to any pulled version. */
+  automatic: boolean;
+  /** The version in a push that has had no answer, so the server may or may not have it. */
+  sent?: Change;
+  /** Why the server turned it down. It stays back until it is edited or the user tries again. */
+  refusal?: string;
 }
 
 /** Everything that a device stores. */

@@ -4,17 +4,38 @@ import type { Replanned } from "../planner";
 import { keyOf, lookUp, stampAfter, type Change, type Moment, type RecordKey } from "../records";
 import type { DeviceData, DevicePatch, Unsent } from "./data";
 
-/** What set a replan off. It decides whether the new plan is uploaded. */
-export type ReplanCause = "edit" | "time" | "sync";
+/**
+ * What set a replan off, which decides what becomes of the new plan. After an "edit" it competes with
+ * other devices' plans. After "time" or a "merge" it is uploaded unless another plan arrives first.
+ * After "sync" it stays on the device, so that two devices never answer each other's plans.
+ */
+export type ReplanCause = "edit" | "time" | "merge" | "sync";
 
 /** A device that never joined an account keeps no outbox: its first sign-in queues everything. */
-function queue(data: DeviceData, changes: readonly Change[]): Map<RecordKey, Unsent> {
+function queue(
+  data: DeviceData,
+  changes: readonly Change[],
+  isAutomatic: (change: Change) => boolean,
+): Map<RecordKey, Unsent> {
   const queued = new Map<RecordKey, Unsent>();
   if (data.local.sync.ownerId === null) return queued;
-  for (const key of changes.map(keyOf)) {
-    if (!data.outbox.has(key)) queued.set(key, { base: lookUp(data.records, key) ?? null });
+  for (const change of changes) {
+    const key = keyOf(change);
+    const waiting = data.outbox.get(key) ?? {
+      base: lookUp(data.records, key) ?? null,
+      automatic: true,
+    };
+    const automatic = waiting.automatic && isAutomatic(change);
+    const unsent = { base: waiting.base, automatic, ...(waiting.sent && { sent: waiting.sent }) };
+    if (!dequal(unsent, data.outbox.get(key))) queued.set(key, unsent);
   }
   return queued;
+}
+
+/** A record made while signed out has no owner, which lets it join any account later. */
+function ownerOf({ local, records }: DeviceData, change: Change): string | null {
+  const { ownerId, signedIn } = local.sync;
+  return signedIn ? ownerId : (lookUp(records, keyOf(change))?.record.userId ?? null);
 }
 
 /** Stamps and queues what an edit changed. */
@@ -23,15 +44,14 @@ export function editPatch(
   edited: readonly Change[],
   moment: Moment,
 ): DevicePatch {
-  const { ownerId, signedIn } = data.local.sync;
   const changes = edited.flatMap((change) => {
     const previous = lookUp(data.records, keyOf(change))?.record;
     if (dequal(previous, change.record)) return [];
-    const userId = signedIn ? ownerId : (previous?.userId ?? null);
+    const userId = ownerOf(data, change);
     const updatedAt = stampAfter(previous?.updatedAt, moment);
     return { kind: change.kind, record: { ...change.record, userId, updatedAt } } as Change;
   });
-  return { changes, outbox: queue(data, changes) };
+  return { changes, outbox: queue(data, changes, () => false) };
 }
 
 export function replanPatch(data: DeviceData, result: Replanned, cause: ReplanCause): DevicePatch {
@@ -39,6 +59,6 @@ export function replanPatch(data: DeviceData, result: Replanned, cause: ReplanCa
   return {
     changes: [...result.changes, ...result.derived],
     dropped: result.dropped,
-    outbox: queue(data, uploads),
+    outbox: queue(data, uploads, ({ kind }) => kind !== "plan" || cause !== "edit"),
   };
 }

@@ -1,1 +1,5 @@
-export * from "./merge";
+export { holdsOtherAccount, joinPatch, leavePatch } from "./join";
+export { compareVersions, replacesStored, restamped, stampOf } from "./merge";
+export { pullPatch, replanCauseOf, type Pull } from "./pull";
+export { hasUnsent, nextBatch, pushPatch, retryPatch, sendingPatch, type Push } from "./push";
+export { pendingOps, refusedChanges, type RefusedChange } from "./waiting";

@@ -1,16 +1,17 @@
 import type { Change } from "../records";
-import { toInstant } from "../time";
-import { fingerprint } from "./content";
+import { MINUTE_MS, toInstant } from "../time";
+import { fingerprint, isDeletion, withFields } from "./content";
 
 /** What a person did outranks what a rollover assumed. */
 const BLOCK_STATE_RANK = { planned: 0, missed: 1, released: 2, done: 3 };
 
 /** How far a stamp may run ahead of the server before it is put down to a wrong clock. */
-const CLOCK_SLACK_MS = 5 * 60_000;
+const CLOCK_SLACK_MS = 5 * MINUTE_MS;
 
-function standing({ kind, record }: Change): number[] {
+function standing(change: Change): number[] {
+  const { kind, record } = change;
   return [
-    Number("deleted" in record && record.deleted),
+    Number(isDeletion(change)),
     kind === "planBlock" ? BLOCK_STATE_RANK[record.state] : 0,
     kind === "plan" ? record.planVersion : 0,
     Date.parse(record.updatedAt),
@@ -31,10 +32,17 @@ export function compareVersions(one: Change, other: Change): number {
   return Number(left > right) - Number(left < right);
 }
 
+export function isSameVersion(one: Change | null | undefined, other: Change): boolean {
+  return one ? compareVersions(one, other) === 0 : false;
+}
+
 /** The same content as if it had been written at `time`. */
 export function restamped(change: Change, time: number): Change {
-  const stamp = { updatedAt: toInstant(time), ...(change.kind === "plan" && { planVersion: time }) };
-  return { kind: change.kind, record: { ...change.record, ...stamp } } as Change;
+  const updatedAt = toInstant(time);
+  return withFields(
+    change,
+    change.kind === "plan" ? { updatedAt, planVersion: time } : { updatedAt },
+  );
 }
 
 export function stampOf({ kind, record }: Change): number {

@@ -1,0 +1,40 @@
+import type { Unsent } from "../device";
+import type { Change, RecordKey } from "../records";
+import type { Draft } from "./draft";
+import { compareVersions, isSameVersion } from "./merge";
+import { changedFields } from "./rebase";
+
+/** Notes that the server has had `sent`. An edit made since then stays queued, on top of it. */
+export function acknowledge(draft: Draft, key: RecordKey, sent: Change): void {
+  const unsent = draft.unsent(key);
+  if (!unsent) return;
+  if (isSameVersion(draft.current(key), sent)) draft.unqueue(key);
+  else draft.queue(key, { base: sent, automatic: unsent.automatic });
+}
+
+/** A later version that carries all of the sent edit, or takes exactly that edit back, has seen it. */
+function buildsOnSent({ base, sent }: Unsent, theirs: Change): boolean {
+  if (!base || !sent) return false;
+  const since = changedFields(sent, theirs);
+  const carriesIt = !changedFields(base, sent).some((field) => since.includes(field));
+  return carriesIt || changedFields(base, theirs).length === 0;
+}
+
+/**
+ * Reads from a pull whether a push that had no answer arrived. If it did, its edits must not be
+ * written again: that would undo a Reopen made there since, or an Undo made here.
+ */
+export function settleUnanswered(draft: Draft, pulled: ReadonlyMap<RecordKey, Change>): void {
+  const unanswered = [...draft.before.outbox.keys()].flatMap((key) => {
+    const unsent = draft.unsent(key);
+    return unsent?.sent ? { key, unsent, sent: unsent.sent, theirs: pulled.get(key) } : [];
+  });
+  // A push is stored whole or not at all, so one of its records speaks for the rest.
+  const arrived = unanswered.some(({ sent, theirs }) => isSameVersion(theirs, sent));
+
+  for (const { key, unsent, sent, theirs } of unanswered) {
+    const isBehind = theirs && compareVersions(theirs, sent) >= 0;
+    if (isBehind && (arrived || buildsOnSent(unsent, theirs))) acknowledge(draft, key, sent);
+    else draft.queue(key, { base: unsent.base, automatic: unsent.automatic });
+  }
+}

@@ -1,0 +1,81 @@
+import type { DeviceData, DevicePatch, ReplanCause, SyncMeta } from "../device";
+import { keyOf, lookUp, type Change, type Moment } from "../records";
+import { correctStamps, offsetFrom, type ClockReading } from "./clock";
+import { Draft } from "./draft";
+import { settleUnanswered } from "./lost-replies";
+import { isSameVersion } from "./merge";
+import { settleOverlaps } from "./overlaps";
+import { rebase } from "./rebase";
+import { dropOwnStaleMisses, missedBlockIn, retractStaleMisses } from "./stale-blocks";
+
+/** All pages of one pull. They are taken in together, so half a change is never planned. */
+export interface Pull {
+  userId: string;
+  since: string | null;
+  /** The latest version of each record that changed. */
+  changes: Change[];
+  pulledAt: string;
+  clock: ClockReading;
+}
+
+/** Merges the server's version of a record with whatever this device has not sent of it. */
+export function takeIn(draft: Draft, theirs: Change): void {
+  const key = keyOf(theirs);
+  const mine = draft.current(key);
+  const unsent = draft.unsent(key);
+  if (isSameVersion(mine, theirs)) return draft.unqueue(key);
+  if (isSameVersion(unsent?.base, theirs)) return;
+
+  const merged = mine && unsent && !unsent.automatic ? rebase(unsent.base, mine, theirs) : theirs;
+  if (merged !== mine) draft.write(merged);
+  if (merged === theirs) draft.unqueue(key);
+  else draft.queue(key, { base: theirs, automatic: false });
+}
+
+/** Merges a pull into the draft, and gives the bookkeeping that goes with it. */
+export function mergePull(draft: Draft, pull: Pull, moment: Moment): Partial<SyncMeta> {
+  const { local, outbox } = draft.before;
+  const clockOffsetMs = offsetFrom(local.sync.clockOffsetMs, pull.clock);
+  const pulled = new Map(pull.changes.map((change) => [keyOf(change), change]));
+
+  settleUnanswered(draft, pulled);
+  correctStamps(
+    draft,
+    [...outbox.keys()].filter((key) => draft.unsent(key)),
+    pull.clock,
+  );
+  for (const change of pulled.values()) takeIn(draft, change);
+  dropOwnStaleMisses(draft, pulled);
+  retractStaleMisses(draft, pulled, { ...moment, clockOffsetMs });
+  settleOverlaps(draft, pull.changes);
+  return { lastPulledAt: pull.pulledAt, lastSyncedAt: pull.clock.answeredAt, clockOffsetMs };
+}
+
+/** An answer is void if the user has signed out meanwhile, or another tab has pulled further. */
+export function isVoid({ local }: DeviceData, call: Pick<Pull, "userId" | "since">): boolean {
+  const { signedIn, ownerId, lastPulledAt } = local.sync;
+  return !signedIn || ownerId !== call.userId || lastPulledAt !== call.since;
+}
+
+export function pullPatch(data: DeviceData, pull: Pull, moment: Moment): DevicePatch {
+  if (isVoid(data, pull)) return {};
+  const draft = new Draft(data);
+  return draft.toPatch(mergePull(draft, pull, moment));
+}
+
+/**
+ * How to replan after a pull, or null if it only echoes what the device has. The new plan is uploaded
+ * only where no other device can have made it: edits came without a plan, or met unsent ones here.
+ */
+export function replanCauseOf(data: DeviceData, { changes }: Pull): ReplanCause | null {
+  const news = changes.filter(
+    (change) => !isSameVersion(lookUp(data.records, keyOf(change)), change),
+  );
+  if (news.length === 0) return null;
+  const bringsPlan = news.some(({ kind }) => kind === "plan");
+  const bringsEdits = news.some((change) => change.kind !== "plan" && !missedBlockIn(change));
+  const meetsUnsent = [...data.outbox].some(
+    ([key, { automatic, refusal }]) => refusal === undefined && (key === "plan" || !automatic),
+  );
+  return meetsUnsent || (bringsEdits && !bringsPlan) ? "merge" : "sync";
+}

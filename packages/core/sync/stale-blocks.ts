@@ -1,0 +1,67 @@
+import {
+  deletion,
+  stampAfter,
+  type Change,
+  type Moment,
+  type PlanBlock,
+  type RecordKey,
+} from "../records";
+import { dateAt } from "../time";
+import type { Draft } from "./draft";
+
+type Pulled = ReadonlyMap<RecordKey, Change>;
+
+export function missedBlockIn(change: Change | undefined): PlanBlock | null {
+  const isMissed = change?.kind === "planBlock" && change.record.state === "missed";
+  return isMissed && !change.record.deleted ? change.record : null;
+}
+
+function holds(plan: Change | null | undefined, block: PlanBlock): boolean {
+  return (
+    plan?.kind === "plan" &&
+    plan.record.blocks.some(({ id, start }) => id === block.id && start === block.start)
+  );
+}
+
+/** The task was finished on the block's day or sooner, and before the block was written off. */
+function wasDoneInTime(draft: Draft, block: PlanBlock): boolean {
+  const task = draft.current(`task:${block.taskId}`);
+  if (task?.kind !== "task" || task.record.status !== "done") return false;
+  const doneAt = task.record.completedAt ?? task.record.updatedAt;
+  const doneOn = dateAt(Date.parse(doneAt), draft.before.records.settings.timeZone);
+  return doneAt <= block.end || (doneOn <= block.date && task.record.updatedAt <= block.updatedAt);
+}
+
+function wasReplacedInTime(draft: Draft, block: PlanBlock, pulled: Pulled): boolean {
+  const theirs = pulled.get("plan");
+  if (theirs?.kind !== "plan" || holds(theirs, block)) return false;
+  // A block that has begun leaves a plan only by becoming history, and the pull brought none.
+  if (holds(draft.before.outbox.get("plan")?.base, block)) return true;
+  const knewTask = draft.unsent(`task:${block.taskId}`)?.base !== null;
+  const { planVersion } = theirs.record;
+  return knewTask && block.planVersion < planVersion && planVersion < Date.parse(block.start);
+}
+
+/** Drops the blocks that this device's rollover wrote off while it was out of date. */
+export function dropOwnStaleMisses(draft: Draft, pulled: Pulled): void {
+  for (const key of draft.before.outbox.keys()) {
+    const block = draft.unsent(key)?.automatic && missedBlockIn(draft.current(key));
+    if (block && (wasDoneInTime(draft, block) || wasReplacedInTime(draft, block, pulled))) {
+      draft.forget(key);
+    }
+  }
+}
+
+/** Deletes the blocks that another device wrote off because it had not heard of a Done here. */
+export function retractStaleMisses(draft: Draft, pulled: Pulled, moment: Moment): void {
+  for (const [key, change] of pulled) {
+    const block = missedBlockIn(change);
+    if (!block || draft.before.records.planBlock.has(block.id)) continue;
+    if (draft.unsent(`task:${block.taskId}`) && wasDoneInTime(draft, block)) {
+      draft.write(
+        deletion("planBlock", { ...block, updatedAt: stampAfter(block.updatedAt, moment) }),
+      );
+      draft.queue(key, { base: change, automatic: true });
+    }
+  }
+}

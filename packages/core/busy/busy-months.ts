@@ -1,6 +1,6 @@
-import { MAX_TITLE_LENGTH, type BusyMonth } from "../records";
+import type { BusyMonth } from "../records";
 import { mapInSteps, type Steps } from "../steps";
-import { oneLine, shorten } from "../text";
+import { asTitle } from "../text";
 import { toInstant } from "../time";
 import { inTimeOrder, type BusyTime } from "./busy-time";
 
@@ -18,7 +18,7 @@ export function* splitByMonth(times: readonly BusyTime[]): Steps<MonthPart[]> {
     const event = {
       start: toInstant(start),
       end: toInstant(end),
-      title: shorten(oneLine(title), MAX_TITLE_LENGTH),
+      title: asTitle(title),
     };
     const month = event.start.slice(0, 7);
     const last = parts.at(-1);

@@ -66,3 +66,10 @@ export function removeCalendar(id: string): Edit {
     return calendar?.deleted === false ? [deletion("calendar", calendar), ...months] : months;
   };
 }
+
+export function withoutTitles(records: Records, calendarId: string): Change[] {
+  return monthsOf(records, calendarId).map((month) => ({
+    kind: "busyMonth",
+    record: { ...month, events: month.events.map((event) => ({ ...event, title: "" })) },
+  }));
+}

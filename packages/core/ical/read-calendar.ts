@@ -1,7 +1,7 @@
 import { splitByMonth, type CalendarCopy } from "../busy";
 import { InputError, MAX_SAMPLE_UIDS, MAX_TITLE_LENGTH } from "../records";
 import { stage, type Steps } from "../steps";
-import { checkFileText, MEGABYTE, oneLine, shorten, type TextFile } from "../text";
+import { asTitle, checkFileText, MEGABYTE, type TextFile } from "../text";
 import { addDays, dateAt, epochAt } from "../time";
 import { busyInFile } from "./busy-in-file";
 import { quotedTitle, textOf, type Entry } from "./entry";
@@ -22,10 +22,6 @@ function unreadableTimes([first, ...others]: Entry[]): string | undefined {
   if (!first) return undefined;
   const more = others.length > 0 ? ` and ${others.length} more` : "";
   return `The times of ${quotedTitle(first)}${more} could not be read`;
-}
-
-function asName(text: string): string {
-  return shorten(oneLine(text), MAX_TITLE_LENGTH);
 }
 
 /** Taken evenly from the whole file, so that some are still there in a later export. */
@@ -65,10 +61,10 @@ export function* readCalendar(
   return {
     calendar: {
       source: "file",
-      name: asName(
+      name: asTitle(
         textOf(file.heading, "X-WR-CALNAME").replace(/\\([,;])/g, "$1") || plainFileName,
       ),
-      fileName: asName(name),
+      fileName: asTitle(name),
       sampleUids: sampleOf(uids),
       until,
     },
@@ -79,7 +75,7 @@ export function* readCalendar(
       ...(fault ? [`${fault}, so nothing is blocked for them.`] : []),
       ...[...zones.unknown]
         .slice(0, 3)
-        .map((tzid) => `The time zone “${asName(tzid)}” is unknown, so ${zone} was used.`),
+        .map((tzid) => `The time zone “${asTitle(tzid)}” is unknown, so ${zone} was used.`),
     ],
   };
 }

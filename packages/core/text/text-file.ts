@@ -5,7 +5,7 @@ export interface TextFile {
   text: string;
 }
 
-export const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1_000_000;
 
 /** Refuses an empty or oversized file before any work is spent on it. */
 export function checkFileText(text: string, maxBytes: number): void {

@@ -1,3 +1,20 @@
 @tailwind base;
 @tailwind components;
 @tailwind utilities;
+
+/* These rules concern the browser alone. Phones take only class selectors from this file. */
+html {
+  color-scheme: light dark;
+  background-color: rgb(var(--page));
+  scrollbar-color: rgb(var(--outline) / 0.5) transparent;
+  -webkit-font-smoothing: antialiased;
+}
+
+html body :focus-visible {
+  outline: 2px solid rgb(var(--accent));
+  outline-offset: 2px;
+}
+
+html body :is(input, textarea):focus-visible {
+  outline-offset: -1px;
+}

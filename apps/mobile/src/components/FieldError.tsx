@@ -1,15 +1,13 @@
-import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useAnnouncement } from "@/lib/use-announcement";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
 export function FieldError({ message }: { message?: string | null }): ReactNode {
-  useEffect(() => {
-    // Phones don't speak an alert by its role, as browsers do.
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View className="flex-row items-start gap-1">

@@ -8,3 +8,8 @@ export const CONTEXT_OPTIONS = CONTEXTS.map((value) => ({ value, label: CONTEXT_
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
 }
+
+/** "America/New_York" is "New York". */
+export function zoneLabel(zone: string): string {
+  return zone.slice(zone.lastIndexOf("/") + 1).replaceAll("_", " ");
+}

@@ -1,0 +1,31 @@
+import { Tabs } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
+import { Platform, View } from "react-native";
+
+import { useLayout } from "@/lib/use-layout";
+
+import { Shortcuts } from "./Shortcuts";
+import { Sidebar } from "./Sidebar";
+import { TabBar } from "./TabBar";
+import { TABS } from "./tabs";
+import { TabScene } from "./TabScene";
+
+export function TabsFrame(): ReactNode {
+  const isPhone = useLayout() === "phone";
+  return (
+    <View className="flex-1 flex-row">
+      <Tabs
+        // The browser's Back retraces every step. Android's goes to Today, then leaves.
+        backBehavior={Platform.OS === "web" ? "fullHistory" : "firstRoute"}
+        screenOptions={{ headerShown: false, tabBarPosition: isPhone ? "bottom" : "left" }}
+        tabBar={(props) => (isPhone ? <TabBar {...props} /> : <Sidebar {...props} />)}
+        screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
+      >
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+      {Platform.OS === "web" && <Shortcuts />}
+    </View>
+  );
+}

@@ -1,5 +1,6 @@
 export { holdsOtherAccount, joinPatch, leavePatch } from "./join";
 export { compareVersions, replacesStored, restamped, stampOf } from "./merge";
-export { pullPatch, replanCauseOf, type Pull } from "./pull";
+export { isUneventful, isVoid, pullPatch, replanCauseOf, type Pull } from "./pull";
 export { hasUnsent, nextBatch, pushPatch, retryPatch, sendingPatch, type Push } from "./push";
+export { serverAddressField } from "./server-address";
 export { pendingOps, refusedChanges, type RefusedChange } from "./waiting";

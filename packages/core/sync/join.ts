@@ -1,5 +1,13 @@
 import type { DeviceData, DevicePatch, SyncMeta } from "../device";
-import { everyRecord, keyOf, UNSTAMPED, type Change, type Moment, type Records } from "../records";
+import {
+  everyRecord,
+  keyOf,
+  lookUp,
+  UNSTAMPED,
+  type Change,
+  type Moment,
+  type Records,
+} from "../records";
 import { correctStamps } from "./clock";
 import { withFields } from "./content";
 import { Draft } from "./draft";
@@ -12,8 +20,11 @@ export function holdsOtherAccount({ local }: DeviceData, userId: string): boolea
 
 /** The record, or the one that it is a part of, has been in an account. */
 function isOwned(records: Records, { kind, record }: Change): boolean {
+  if (kind === "planBlock") {
+    const task = lookUp(records, `task:${record.taskId}`);
+    return !task || isOwned(records, task);
+  }
   if (record.userId !== null || kind === "settings" || kind === "plan") return true;
-  if (kind === "planBlock") return records.task.get(record.taskId)?.userId !== null;
   if (kind === "busyMonth") return records.calendar.get(record.calendarId)?.userId !== null;
   if (kind === "task" && record.seriesId !== null) {
     return Boolean(records.series.get(record.seriesId)?.userId);

@@ -1,5 +1,6 @@
 import type { DeviceData, DevicePatch, ReplanCause, SyncMeta } from "../device";
 import { keyOf, lookUp, type Change, type Moment } from "../records";
+import { MINUTE_MS } from "../time";
 import { correctStamps, offsetFrom, type ClockReading } from "./clock";
 import { Draft } from "./draft";
 import { settleUnanswered } from "./lost-replies";
@@ -7,6 +8,8 @@ import { isSameVersion } from "./merge";
 import { settleOverlaps } from "./overlaps";
 import { rebase } from "./rebase";
 import { dropOwnStaleMisses, missedBlockIn, retractStaleMisses } from "./stale-blocks";
+
+const SYNC_TIME_KEPT_TO_MS = 5 * MINUTE_MS;
 
 /** All pages of one pull. They are taken in together, so half a change is never planned. */
 export interface Pull {
@@ -55,6 +58,16 @@ export function mergePull(draft: Draft, pull: Pull, moment: Moment): Partial<Syn
 export function isVoid({ local }: DeviceData, call: Pick<Pull, "userId" | "since">): boolean {
   const { signedIn, ownerId, lastPulledAt } = local.sync;
   return !signedIn || ownerId !== call.userId || lastPulledAt !== call.since;
+}
+
+/** Nothing came of this pull that is worth a write to the device's storage. */
+export function isUneventful({ local: { sync }, outbox }: DeviceData, pull: Pull): boolean {
+  return (
+    pull.pulledAt === pull.since &&
+    outbox.size === 0 &&
+    offsetFrom(sync.clockOffsetMs, pull.clock) === sync.clockOffsetMs &&
+    pull.clock.answeredAt - (sync.lastSyncedAt ?? 0) < SYNC_TIME_KEPT_TO_MS
+  );
 }
 
 export function pullPatch(data: DeviceData, pull: Pull, moment: Moment): DevicePatch {

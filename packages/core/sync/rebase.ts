@@ -8,6 +8,8 @@ import { compareVersions, restamped, stampOf } from "./merge";
 const BOUND_FIELDS = [
   ["status", "completedAt"],
   ["seriesId", "occurrenceDate"],
+  ["rule", "startDate"],
+  ["appliesFrom", "earlier"],
   ["holidayCountry", "holidayRegion"],
 ];
 

@@ -1,11 +1,9 @@
-import type { Change, Context, RecordKey, Records } from "../records";
+import type { BusyTime } from "../busy";
+import type { Change, RecordKey, Records } from "../records";
 import type { IsoDate } from "../time";
-
-/** A stretch of time in epoch milliseconds. The end is not part of it. */
-export interface Span {
-  start: number;
-  end: number;
-}
+import type { HorizonDay } from "./horizon";
+import type { Layout } from "./layout";
+import type { Job } from "./queue";
 
 export interface Unscheduled {
   taskId: string;
@@ -14,24 +12,18 @@ export interface Unscheduled {
   minutes: number;
 }
 
-export interface HorizonDay extends Span {
-  date: IsoDate;
-  /** Why the day has no work windows, if it has lost them. */
-  dayOff: { reason: "holiday" | "manual"; label: string } | null;
-  /** The day's windows as real time, in order. */
-  hours: readonly (Span & { context: Context })[];
-}
-
 /** What a replan knows beyond the records. It is worked out anew each time and never stored. */
 export interface Outlook {
   today: IsoDate;
   /** Today and the next 13 dates. */
   days: readonly HorizonDay[];
   /** The appointments and calendar events that touch the horizon, in order. */
-  busy: readonly (Span & { title: string })[];
+  busy: readonly BusyTime[];
   unscheduled: readonly Unscheduled[];
   /** The next moment at which time alone changes the plan, midnight at the latest. */
   expiresAt: number;
+  /** The planner's own working, from which `whyHere` and `riskOf` answer. */
+  decision: { queue: readonly Job[]; layout: Layout };
 }
 
 export interface Replanned {

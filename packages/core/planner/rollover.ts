@@ -1,0 +1,63 @@
+import type { PlanBlock, Records } from "../records";
+import { MINUTE_MS, toInstant } from "../time";
+import { heldLayout } from "./arrange";
+import type { Availability } from "./availability";
+import { Layout } from "./layout";
+import { isOpen, type Job } from "./queue";
+import { scoreParts } from "./score";
+
+/** How long an unticked block waits for its tick when its task's deadline cannot wait a day. */
+export const TICK_GRACE_MS = 30 * MINUTE_MS;
+
+/** The plan's blocks, without those that have become history or whose task is no longer open. */
+export function plannedBlocks(records: Records): PlanBlock[] {
+  return records.plan.blocks.filter(({ id, taskId }) => {
+    const task = records.task.get(taskId);
+    return task && isOpen(task) && records.planBlock.get(id)?.deleted !== false;
+  });
+}
+
+function waitingCostsDeadline(
+  job: Job,
+  otherBlocks: readonly PlanBlock[],
+  queue: readonly Job[],
+  availability: Availability,
+): boolean {
+  const midnight = availability.horizon.today.end;
+  const isMet = (layout: Layout, from: number): boolean => {
+    layout.place(job, Math.max(from, job.earliest));
+    return !layout.isAtRisk(job);
+  };
+  const alone = Layout.around([], availability);
+  if (!isMet(alone.copy(), midnight)) return isMet(alone, availability.now);
+
+  // Its hours would do after midnight, but the tasks ahead of it by then may fill them.
+  const ahead = queue.slice(0, queue.indexOf(job));
+  const scoreThen = (other: Job): number =>
+    Math.max(other.score, scoreParts(other.task, midnight, other.deadline).total);
+  const aheadThen = ahead.filter((other) => scoreThen(other) >= scoreThen(job));
+  const held = heldLayout(otherBlocks, queue, availability);
+  return (
+    !isMet(held.copy().placeAll(aheadThen), midnight) &&
+    isMet(held.placeAll(ahead), availability.now)
+  );
+}
+
+/** The planned blocks that have become missed by now. */
+export function missedAmong(
+  planned: readonly PlanBlock[],
+  queue: readonly Job[],
+  availability: Availability,
+): PlanBlock[] {
+  const { now, horizon } = availability;
+  const todayStart = toInstant(horizon.start);
+  const endedBy = toInstant(now);
+  const graceOverBy = toInstant(now - TICK_GRACE_MS);
+  return planned.filter((block) => {
+    if (block.start < todayStart) return block.end <= endedBy;
+    const job = block.end <= graceOverBy && queue.find(({ task }) => task.id === block.taskId);
+    if (!job || job.deadline >= horizon.end) return false;
+    const others = planned.filter(({ taskId }) => taskId !== block.taskId);
+    return waitingCostsDeadline(job, others, queue, availability);
+  });
+}

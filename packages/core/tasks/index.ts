@@ -1,0 +1,4 @@
+export * from "./editing";
+export * from "./finishing";
+export * from "./moving-on";
+export * from "./running";

@@ -10,7 +10,7 @@ interface Props extends Omit<PressableProps, "children"> {
   /** Left out, the chip is a plain button. */
   selected?: boolean;
   icon?: IconName;
-  /** For a full line of short labels. */
+  /** For a chip that is stretched, and needs little padding of its own. */
   tight?: boolean;
 }
 
@@ -25,7 +25,7 @@ export function Chip({ label, selected, icon, tight, className = "", ...props }:
       {...props}
     >
       <View
-        className={`min-h-[36px] flex-row items-center justify-center gap-1 rounded-full border py-1 ${tight ? "px-1" : "px-3"} ${surface}`}
+        className={`min-h-[36px] flex-row items-center justify-center gap-1 rounded-full border py-1 ${tight ? "px-1.5" : "px-3"} ${surface}`}
       >
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <AppText variant="label" weight="semibold" tone={tone} className="shrink text-center">

@@ -23,6 +23,7 @@ export function ChoiceChips<Value>({
           <Chip
             key={option.label}
             role="radio"
+            tight={fill}
             label={option.label}
             selected={option.value === value}
             onPress={() => onChange(option.value)}

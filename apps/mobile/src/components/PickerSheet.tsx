@@ -26,6 +26,8 @@ interface Props {
   onPick: (value: string) => void;
   onClose: () => void;
   footer?: ReactNode;
+  /** Shown while there are no options at all. */
+  placeholder?: ReactNode;
 }
 
 /** Options that have every word of the query, those whose label starts with it first. */
@@ -47,6 +49,7 @@ export function PickerSheet({
   options,
   selected,
   onPick,
+  placeholder,
   ...sheet
 }: Props): ReactNode {
   const [query, setQuery] = useState("");
@@ -66,7 +69,13 @@ export function PickerSheet({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom: sizes.gutter }}
         ListEmptyComponent={
-          <EmptyState icon="search-outline" title="Nothing found" message="Try another spelling." />
+          (options.length === 0 && placeholder) || (
+            <EmptyState
+              icon="search-outline"
+              title="Nothing found"
+              message="Try another spelling."
+            />
+          )
         }
         renderItem={({ item }) => (
           <Row

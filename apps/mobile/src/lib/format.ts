@@ -37,6 +37,8 @@ export interface Format {
   hour: (hour: number) => string;
   /** 1 is Monday. */
   weekday: (weekday: number, length?: Length) => string;
+  /** "Mon–Wed, Fri", for weekdays in order. */
+  weekdays: (weekdays: readonly number[]) => string;
   /** "Fri 15 Jan", with the year if it is not this one. */
   date: (date: IsoDate) => string;
   /** "Monday 11 January". */
@@ -112,6 +114,18 @@ export function createFormat(options: DeviceLocale & { zone: string; today: IsoD
     return casing?.inSentence ? near.toLowerCase() : near;
   };
 
+  const weekday: Format["weekday"] = (number, length = "short") =>
+    formatter(locale, { weekday: length }).format(Date.parse(addDays(A_SUNDAY, number)));
+
+  const weekdays: Format["weekdays"] = (numbers) =>
+    numbers
+      .filter((number) => !numbers.includes(number - 1))
+      .map((first) => {
+        const last = numbers.find((number) => number >= first && !numbers.includes(number + 1));
+        return last && last > first ? `${weekday(first)}–${weekday(last)}` : weekday(first);
+      })
+      .join(", ");
+
   const wallOf = (when: When): WallTime => wallTimeAt(epochOf(when), zone);
   const dayOf = (when: When, casing?: Casing): string => day(dateAt(epochOf(when), zone), casing);
   const time: Format["time"] = (when) => wallTime(wallOf(when));
@@ -129,8 +143,8 @@ export function createFormat(options: DeviceLocale & { zone: string; today: IsoD
       hour12
         ? formatter(locale, clock).format(hour * 60 * MINUTE_MS)
         : toWallTime(hour * 60).slice(0, 2),
-    weekday: (weekday, length = "short") =>
-      formatter(locale, { weekday: length }).format(Date.parse(addDays(A_SUNDAY, weekday))),
+    weekday,
+    weekdays,
     date: (date) => named(date, "short"),
     longDate: (date) => named(date, "long"),
     dateRange,

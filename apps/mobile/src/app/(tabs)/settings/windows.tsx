@@ -1,0 +1,1 @@
+export { TimeWindowsScreen as default } from "@/screens/time-windows/TimeWindowsScreen";

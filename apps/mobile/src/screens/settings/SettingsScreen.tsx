@@ -1,0 +1,61 @@
+import { changeSettings } from "@hourfern/core/records";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { Platform } from "react-native";
+
+import { Row } from "@/components/Row";
+import { RowGroup } from "@/components/RowGroup";
+import { Screen } from "@/components/Screen";
+import { TimeZoneRow } from "@/components/TimeZoneRow";
+import { ShortcutSheet } from "@/screens/frame/ShortcutSheet";
+import { useEngineState, useRuntime } from "@/state/runtime-context";
+
+export function SettingsScreen(): ReactNode {
+  const { engine } = useRuntime();
+  const zone = useEngineState((state) => state.records.settings.timeZone);
+  const [showsShortcuts, setShowsShortcuts] = useState(false);
+
+  return (
+    <Screen title="Settings">
+      <RowGroup title="Your time">
+        <Row
+          icon="time-outline"
+          label="Time windows"
+          hint="Work and private hours, days off"
+          onPress={() => router.push("/settings/windows")}
+        />
+        <Row
+          icon="calendar-outline"
+          label="Calendars"
+          hint="Appointments to plan around"
+          onPress={() => router.push("/settings/calendars")}
+        />
+        <Row
+          icon="options-outline"
+          label="Planning"
+          hint="Deadlines, breaks, daily limit"
+          onPress={() => router.push("/settings/planning")}
+        />
+        <TimeZoneRow
+          zone={zone}
+          onChange={(timeZone) => engine.edit(changeSettings({ timeZone }))}
+        />
+      </RowGroup>
+      <RowGroup title="Hourfern">
+        {Platform.OS === "web" && (
+          <Row
+            icon="keypad-outline"
+            label="Keyboard shortcuts"
+            onPress={() => setShowsShortcuts(true)}
+          />
+        )}
+        <Row
+          icon="information-circle-outline"
+          label="About"
+          onPress={() => router.push("/settings/about")}
+        />
+      </RowGroup>
+      {showsShortcuts && <ShortcutSheet onClose={() => setShowsShortcuts(false)} />}
+    </Screen>
+  );
+}

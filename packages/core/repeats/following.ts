@@ -130,16 +130,19 @@ function revise(cut: Cut, fields: Partial<TaskDraft>, today: IsoDate, zone: stri
 
 /** Hands an edit of one instance on to the untouched ones that follow it. */
 export function editFollowing(taskId: string, fields: Partial<TaskDraft>): Edit {
-  return (records, { now }) => {
+  return (records, context) => {
     const cut = cutAt(records, taskId);
     if (!cut) return [];
-    const { task, series } = cut;
+    const { series } = cut;
+    // Touched even if only the rule changes, so that it keeps its id under any new rule.
+    const task = { ...cut.task, updatedAt: stampAfter(cut.task.updatedAt, context) };
     const zone = records.settings.timeZone;
-    const today = dateAt(now, zone);
+    const today = dateAt(context.now, zone);
     const pattern = revise(cut, fields, today, zone);
     const begin = beginOf(pattern);
     const moves = begin !== task.occurrenceDate;
-    const keepsPast = !moves || hasOpenPast(cut, today);
+    const stillCovers = !moves && !pattern.rule.afterDone;
+    const keepsPast = stillCovers || hasOpenPast(cut, today);
     const cutDate = begin < task.occurrenceDate ? begin : task.occurrenceDate;
     const earlier = keepsPast ? patternsBefore(series, cutDate) : [];
     const appliesFrom = keepsPast ? cutDate : begin;

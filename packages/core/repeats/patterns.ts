@@ -67,7 +67,7 @@ export function dueFrom(date: IsoDate, deadline: Instant | null, zone: string): 
 type Model = Omit<TaskDraft, "afterTaskIds" | "repeat">;
 
 /** A repeat counts from the earliest start, else from a deadline that fits the rule, else today. */
-function startDateOf(task: Model, rule: RepeatRule, today: IsoDate, zone: string): IsoDate {
+export function startDateOf(task: Model, rule: RepeatRule, today: IsoDate, zone: string): IsoDate {
   if (task.notBefore !== null) return dateIn(task.notBefore, zone);
   if (task.deadline === null || rule.afterDone) return today;
   const dueDate = dateIn(task.deadline, zone);

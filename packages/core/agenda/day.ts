@@ -1,8 +1,8 @@
-import type { HorizonDay, Outlook, Span } from "../planner";
+import { without, type HorizonDay, type Outlook, type Span } from "../planner";
+import { roundUpToStep } from "../planner/spans";
 import type { Context, Records } from "../records";
-import { MINUTE_MS } from "../time";
 import { plannedEntries, type BlockEntry } from "./entries";
-import { clip, minutesIn, subtract } from "./spans";
+import { clip, totalMin } from "./spans";
 
 /** A plan as seen at one moment. */
 export interface PlanView {
@@ -22,6 +22,7 @@ export interface BusyEntry extends Span {
 /** The minutes of a day that are still ahead. */
 export interface DayLoad {
   planned: Record<Context, number>;
+  free: Record<Context, number>;
   plannedMin: number;
   freeMin: number;
 }
@@ -33,8 +34,6 @@ export interface DayAgenda extends HorizonDay {
   free: readonly Span[];
   load: DayLoad;
 }
-
-const STEP_MS = 5 * MINUTE_MS;
 
 function busyEntries(outlook: Outlook, day: HorizonDay): BusyEntry[] {
   return outlook.busy.flatMap((event, index) =>
@@ -52,22 +51,26 @@ export function dayAgenda(view: PlanView, day: HorizonDay): DayAgenda {
   const blocks = all.filter(({ block }) =>
     day.date === outlook.today ? block.date <= day.date : block.date === day.date,
   );
-  const busy = busyEntries(outlook, day);
 
-  const ahead = { start: Math.max(day.start, Math.ceil(now / STEP_MS) * STEP_MS), end: day.end };
+  const ahead = { start: Math.max(day.start, roundUpToStep(now)), end: day.end };
   const taken = clip(all, ahead);
-  const free = subtract(clip(day.hours, ahead), [...busy, ...taken]);
-  const minutesFor = (context: Context): number =>
-    minutesIn(taken.filter(({ task }) => task.context === context));
+  const { open } = outlook.decision.layout.availability;
+  const spansOf = (context: Context): { planned: Span[]; free: Span[] } => ({
+    planned: taken.filter(({ task }) => task.context === context),
+    free: without(clip(open[context], ahead), taken),
+  });
+  const [work, own] = [spansOf("work"), spansOf("private")];
+  const free = [...work.free, ...own.free];
 
   return {
     ...day,
-    entries: [...busy, ...blocks].sort((a, b) => a.start - b.start),
+    entries: [...busyEntries(outlook, day), ...blocks].sort((a, b) => a.start - b.start),
     free,
     load: {
-      planned: { work: minutesFor("work"), private: minutesFor("private") },
-      plannedMin: minutesIn(taken),
-      freeMin: minutesIn(free),
+      planned: { work: totalMin(work.planned), private: totalMin(own.planned) },
+      free: { work: totalMin(work.free), private: totalMin(own.free) },
+      plannedMin: totalMin(taken),
+      freeMin: totalMin(free),
     },
   };
 }

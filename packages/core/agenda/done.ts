@@ -1,3 +1,4 @@
+import { isOpen } from "../planner";
 import type { PlanBlock, Records, Task } from "../records";
 import { toInstant, type Instant } from "../time";
 
@@ -21,10 +22,11 @@ export function doneSince(records: Records, since: number): DoneEntry[] {
     }
   }
   for (const part of records.planBlock.values()) {
-    if (part.updatedAt < from || part.state !== "done" || part.deleted) continue;
+    const doneAt = part.doneAt ?? part.updatedAt;
+    if (doneAt < from || part.state !== "done" || part.deleted) continue;
     const task = records.task.get(part.taskId);
-    if (task?.status === "open" && !task.deleted) {
-      done.push({ key: part.id, task, part, doneAt: part.updatedAt });
+    if (task && isOpen(task)) {
+      done.push({ key: part.id, task, part, doneAt });
     }
   }
   return done.sort((a, b) => Date.parse(a.doneAt) - Date.parse(b.doneAt));

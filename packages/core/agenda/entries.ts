@@ -1,6 +1,5 @@
-import type { Span } from "../planner";
+import { isOpen, minutesIn, spanOf, type Span } from "../planner";
 import type { PlanBlock, Records, Task } from "../records";
-import { minutesIn, spanOf } from "./spans";
 
 /** A block's place among the blocks of a split task, counted from 1. */
 export interface Part {
@@ -33,17 +32,17 @@ function tallyBlocks(records: Records): Map<string, Tally> {
   const tallies = new Map<string, Tally>();
   for (const block of records.plan.blocks) {
     const task = records.task.get(block.taskId);
-    if (!task || task.deleted || task.status !== "open") continue;
+    if (!task || !isOpen(task)) continue;
     const tally = tallies.get(task.id) ?? { task, done: 0, planned: 0, minutes: 0 };
     tally.planned += 1;
-    tally.minutes += minutesIn([spanOf(block)]);
+    tally.minutes += minutesIn([block]);
     tallies.set(task.id, tally);
   }
   for (const block of records.planBlock.values()) {
     const tally = block.state === "done" && !block.deleted && tallies.get(block.taskId);
     if (!tally) continue;
     tally.done += 1;
-    tally.minutes += minutesIn([spanOf(block)]);
+    tally.minutes += minutesIn([block]);
   }
   return tallies;
 }

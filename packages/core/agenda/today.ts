@@ -3,7 +3,7 @@ import { MINUTE_MS } from "../time";
 import { dayAgenda, type BusyEntry, type DayAgenda, type PlanView } from "./day";
 import { doneSince, type DoneEntry } from "./done";
 import { plannedEntries, type BlockEntry } from "./entries";
-import { clip, minutesIn } from "./spans";
+import { clip, totalMin } from "./spans";
 
 /** Free window time between two entries. */
 export interface GapEntry {
@@ -33,10 +33,16 @@ export interface TodayAgenda {
 const ABOUT_TO_START_MS = 5 * MINUTE_MS;
 const SHORTEST_GAP_MIN = 10;
 
-function withGaps(entries: DayAgenda["entries"], free: readonly Span[]): AgendaEntry[] {
+function withGaps(
+  entries: DayAgenda["entries"],
+  free: readonly Span[],
+  breakMin: number,
+): AgendaEntry[] {
   return entries.flatMap((entry, index): AgendaEntry[] => {
-    const minutes = minutesIn(clip(free, { start: entries[index - 1]?.start ?? 0, end: entry.start }));
-    if (minutes < SHORTEST_GAP_MIN) return [entry];
+    const minutes = totalMin(
+      clip(free, { start: entries[index - 1]?.start ?? 0, end: entry.start }),
+    );
+    if (minutes < breakMin + SHORTEST_GAP_MIN) return [entry];
     return [{ kind: "gap", key: `before ${entry.key}`, minutes }, entry];
   });
 }
@@ -55,7 +61,7 @@ export function todayAgenda(view: PlanView): TodayAgenda {
     day,
     earlier: open.filter((entry) => entry.end <= now),
     current,
-    next: withGaps(rest, day.free),
+    next: withGaps(rest, day.free, records.settings.breakMin),
     done: doneSince(records, day.start),
     open,
     comesNext: first ? null : (plannedEntries(records).find((entry) => entry.end > now) ?? null),

@@ -1,0 +1,3 @@
+export function percentOf(part: number, whole: number): number {
+  return Math.round((100 * part) / whole);
+}

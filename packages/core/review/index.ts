@@ -1,0 +1,3 @@
+export * from "./ahead";
+export * from "./slipping";
+export * from "./week";

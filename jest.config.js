@@ -1,6 +1,10 @@
+import { createRequire } from "node:module";
+
 const moduleNameMapper = {
   "^@/(.*)$": "<rootDir>/apps/mobile/src/$1",
   "^@test/(.*)$": "<rootDir>/test/$1",
+  // Jest's resolver misreads the wildcards in this package's exports.
+  "^chrono-node/en$": createRequire(import.meta.url).resolve("chrono-node/en"),
 };
 
 /** Libraries that ship only as ES modules, which Jest has to compile. */

@@ -1,4 +1,6 @@
-import type { FileService, TextFile } from "@/services/files";
+import type { TextFile } from "@hourfern/core/text";
+
+import type { FileService } from "@/services/files";
 
 export interface RecordingFiles extends FileService {
   shared: TextFile[];

@@ -1,16 +1,22 @@
+import { EventEmitter } from "node:events";
+
 import type { LifecycleService } from "@/services/lifecycle";
 
 export interface ManualLifecycle extends LifecycleService {
   resume(): void;
+  pause(): void;
 }
 
 export function createManualLifecycle(): ManualLifecycle {
-  const listeners = new Set<() => void>();
+  const events = new EventEmitter();
+  const on = (name: string) => (listener: () => void) => {
+    events.on(name, listener);
+    return () => void events.off(name, listener);
+  };
   return {
-    onResume(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-    resume: () => listeners.forEach((listener) => listener()),
+    onResume: on("resume"),
+    onPause: on("pause"),
+    resume: () => void events.emit("resume"),
+    pause: () => void events.emit("pause"),
   };
 }

@@ -1,4 +1,5 @@
 import { InputError } from "@hourfern/core/records";
+import { MEGABYTE } from "@hourfern/core/text";
 import { getDocumentAsync, type DocumentPickerAsset } from "expo-document-picker";
 
 import type { FileService } from "@/services/files";
@@ -11,7 +12,7 @@ export function filePicker(
     const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
     if (!asset) return null;
     if ((asset.size ?? 0) > maxBytes) {
-      const limitMb = Math.floor(maxBytes / 1_000_000);
+      const limitMb = maxBytes / MEGABYTE;
       throw new InputError(`${asset.name} is too large. The limit is ${limitMb} MB.`);
     }
     return { name: asset.name, text: await readText(asset) };

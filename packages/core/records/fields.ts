@@ -16,7 +16,8 @@ export function instantField(name: string): z.ZodISODateTime {
   const error = `${name} must be a date and time such as 2027-01-11T09:00:00Z`;
   return z.iso
     .datetime({ offset: true, abort: true, error })
-    .overwrite((text) => toInstant(Date.parse(text)));
+    .overwrite((text) => toInstant(Date.parse(text)))
+    .refine((text) => /^\d{4}-/.test(text), error);
 }
 
 export function dateField(name: string): z.ZodISODate {

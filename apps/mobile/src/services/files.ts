@@ -1,7 +1,4 @@
-export interface TextFile {
-  name: string;
-  text: string;
-}
+import type { TextFile } from "@hourfern/core/text";
 
 export interface FileService {
   /** Opens the share sheet on a phone, and downloads in the browser. */

@@ -1,4 +1,7 @@
+/** Each call gives the function that stops its listener. */
 export interface LifecycleService {
-  /** Tells when the app comes back to the foreground. Gives the function that stops it. */
+  /** The app has come back to the foreground. */
   onResume(listener: () => void): () => void;
+  /** The app has gone to the background, or its tab is hidden. */
+  onPause(listener: () => void): () => void;
 }

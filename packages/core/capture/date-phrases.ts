@@ -21,7 +21,7 @@ const NAMING_WORD =
   /\b(?:the|an?|my|our|your|last|past|every|black|good|cyber|of|about|version|release|chapter|section|step|page|room) +$/i;
 /** These are everyday words and numbers too: "sat", "1/2", "May 5". */
 const AMBIGUOUS = wholeText("sun|sat|wed|mon|\\d+/\\d+|at \\d+|\\d+:\\d+|(?:may|march) \\d+|\\d+ (?:may|march)");
-const ONLY_WHEN_CUED = wholeText("\\d+\\.\\d+(?:\\.\\d\\d)?|\\d+-\\d+(?:-\\d\\d)?|24/7|weekend");
+const ONLY_WHEN_CUED = wholeText("\\d+\\.\\d+(?:\\.\\d\\d)?|\\d\\d?-\\d+(?:-\\d\\d)?|24/7|weekend");
 
 const DAY_PARTS: [name: RegExp, start: WallTime, end: WallTime][] = [
   [/morning/i, "06:00", "12:00"],

@@ -19,7 +19,7 @@ export interface DateMention extends TextSpan, DateAndTime {
 /** "15.3." and "15.3.2027", which chrono-node doesn't know. */
 function dottedDates(dayFirst: boolean): Parser {
   return {
-    pattern: () => /(?<![\d.:]|at )(\d{1,2})\.(\d{1,2})(?:\.(\d{4}|\d{2})?)?(?![\d.:]| ?[ap]m)/i,
+    pattern: () => /(?<![\d.:]|at )(\d{1,2})\.(\d{1,2})\.(\d{4}|\d{2})?(?![\d.:])/i,
     extract(_context, [, first, second, year]) {
       const inOrder = Number(dayFirst ? second : first) <= 12;
       const [day, month] = dayFirst === inOrder ? [first, second] : [second, first];

@@ -5,9 +5,13 @@ import type { Services } from "@/services";
 import type { EngineState } from "@/state/engine";
 import { createRuntime, type Runtime } from "@/state/runtime";
 
+import { createUnreachableBackend } from "../doubles/backend";
 import { createManualClock } from "../doubles/clock";
+import { createMemoryCredentials } from "../doubles/credentials";
 import { createRecordingFiles } from "../doubles/files";
 import { createManualLifecycle } from "../doubles/lifecycle";
+import { createManualNetwork } from "../doubles/network";
+import { createScriptedCalendars } from "../doubles/phone-calendars";
 import { createMemoryStorage } from "../doubles/storage";
 import { at, BERLIN, MONDAY_10, newId } from "./builders";
 import { storedValuesOf } from "./stored-values";
@@ -28,6 +32,10 @@ async function createDoubles({ at: wall = MONDAY_10, records, local }: DeviceOpt
     clock: createManualClock(at(wall), BERLIN),
     lifecycle: createManualLifecycle(),
     files: createRecordingFiles(),
+    backend: createUnreachableBackend(),
+    credentials: createMemoryCredentials(),
+    network: createManualNetwork(),
+    phoneCalendars: createScriptedCalendars(),
     newId,
   };
 }

@@ -11,6 +11,7 @@ const routes = require.context("./app");
 export function createApp(runtime: Runtime): () => ReactElement {
   // Reading starts while React is still mounting.
   void runtime.engine.open();
+  runtime.account.start();
 
   return function App(): ReactElement {
     return (

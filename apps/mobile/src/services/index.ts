@@ -1,6 +1,10 @@
+import type { BackendService } from "./backend";
 import type { ClockService } from "./clock";
+import type { CredentialStore } from "./credentials";
 import type { FileService } from "./files";
 import type { LifecycleService } from "./lifecycle";
+import type { NetworkService } from "./network";
+import type { PhoneCalendarService } from "./phone-calendars";
 import type { StorageService } from "./storage";
 
 /** Everything outside the app's own code. An entry point hands these in. */
@@ -10,4 +14,9 @@ export interface Services {
   lifecycle: LifecycleService;
   files: FileService;
   newId: () => string;
+  backend: BackendService;
+  credentials: CredentialStore;
+  network: NetworkService;
+  /** Null in a browser. */
+  phoneCalendars: PhoneCalendarService | null;
 }

@@ -17,15 +17,19 @@ export interface Identity {
 /** The server has accepted the user. The device is not signed in until it joins with this. */
 export type Admission = Identity & SignedIn;
 
+export interface SentCode extends Identity {
+  /** When another code may be asked for, by the device's clock. */
+  resendAt: number;
+}
+
 export interface SignIn {
-  /** Gives the seconds until another code may be asked for. */
-  requestCode: (identity: Identity) => Promise<number>;
+  requestCode: (identity: Identity) => Promise<SentCode>;
   prove: (identity: Identity, proof: { code: string } | { password: string }) => Promise<Admission>;
   /** Whether joining would clear what the device has kept of another account. */
   wouldClear: (admission: Admission) => boolean;
   /** Merges the device's records with the account's. If it fails, nothing has changed. */
   join: (admission: Admission) => Promise<void>;
-  /** Gives the admission back unused. */
+  /** Gives the admission back unused, and calls off a join that is under way. */
   decline: (admission: Admission) => void;
 }
 
@@ -35,13 +39,14 @@ export function createSignIn(
   vault: Vault,
 ): SignIn {
   const { backend, clock } = services;
+  const settled = new WeakSet<Admission>();
 
   return {
     async requestCode(identity) {
       const sent = await createApi(backend, identity)(CALLS.requestCode, {
         body: { email: identity.email },
       });
-      return sent.resendAfterSec;
+      return { ...identity, resendAt: clock.now() + sent.resendAfterSec * 1000 };
     },
 
     async prove({ email, server }, proof) {
@@ -55,10 +60,15 @@ export function createSignIn(
     async join(admission) {
       const { email, server, userId } = admission;
       const pull = await pullAll({ api: createApi(backend, admission), userId }, null, clock);
-      await vault.write(admission);
+      if (!settled.has(admission)) await vault.write(admission);
+      if (settled.has(admission)) return;
+      settled.add(admission);
       engine.transact((data, moment) => joinPatch(data, { email, server }, pull, moment), "merge");
     },
 
-    decline: (admission) => revoke(backend, admission),
+    decline(admission) {
+      if (!settled.has(admission)) revoke(backend, admission);
+      settled.add(admission);
+    },
   };
 }

@@ -7,11 +7,7 @@ import { isOpen, type Job } from "./queue";
 import { TICK_GRACE_MS } from "./rollover";
 import { leastRoomMs } from "./room";
 import { nextUrgencyAt } from "./score";
-import type { Span } from "./spans";
-
-function longestMs(stretches: readonly Span[]): number {
-  return Math.max(0, ...stretches.map(({ start, end }) => end - start));
-}
+import { longestMs } from "./spans";
 
 function unscheduledIn(layout: Layout, queue: readonly Job[]): Unscheduled[] {
   const { hours } = layout.availability;

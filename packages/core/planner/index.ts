@@ -1,12 +1,24 @@
-export { availabilityOf } from "./availability";
+export { arrange } from "./arrange";
+export { availabilityOf, type Availability } from "./availability";
 export { nextBlockId, plannedBlock, revisedPlan } from "./blocks";
 export { doneBlocksOf, minutesIn } from "./history";
 export { HORIZON_DAYS, type HorizonDay } from "./horizon";
 export * from "./outlook";
-export { isOpen } from "./queue";
+export { Layout, type Slot } from "./layout";
+export { isOpen, type Job } from "./queue";
 export { replan, tryEdit } from "./replan";
 export { plannedBlocks } from "./rollover";
-export { leastRoomMs, partMs } from "./room";
+export { leastRoomMs, partMs, Room } from "./room";
 export { scoreParts, type ScoreParts } from "./score";
-export { joined, overlaps, padded, spanOf, totalMs, without, type Span } from "./spans";
+export {
+  joined,
+  longestMs,
+  overlaps,
+  padded,
+  roundUpToStep,
+  spanOf,
+  totalMs,
+  without,
+  type Span,
+} from "./spans";
 export { finished, intoHistory } from "./transitions";

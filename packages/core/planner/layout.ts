@@ -41,14 +41,14 @@ export class Layout {
   }
 
   place(job: Job, from = this.readyAt(job)): void {
-    const { context, splittable } = job.task;
-    let restMs = this.restMs(job);
-    while (restMs > 0) {
-      const span = this.room.find(context, from, restMs, splittable);
-      if (!span) return;
+    for (let span = this.nextSpan(job, from); span; span = this.nextSpan(job, from)) {
       this.give({ start: span.start, end: span.end, job, held: null });
-      restMs -= span.end - span.start;
     }
+  }
+
+  /** Whether placing the task now would give it any time. */
+  hasRoomFor(job: Job): boolean {
+    return this.nextSpan(job, this.readyAt(job)) !== undefined;
   }
 
   placeAll(jobs: readonly Job[]): this {
@@ -77,6 +77,12 @@ export class Layout {
   isAtRisk(job: Job): boolean {
     const { now, horizon } = this.availability;
     return job.deadline < now || (job.deadline < horizon.end && this.finishOf(job) > job.deadline);
+  }
+
+  private nextSpan(job: Job, from: number): Span | undefined {
+    const { context, splittable } = job.task;
+    const restMs = this.restMs(job);
+    return restMs > 0 ? this.room.find(context, from, restMs, splittable) : undefined;
   }
 
   private give(slot: Slot): void {

@@ -8,6 +8,8 @@ import { roundUpToStep } from "./spans";
 /** An open task as the planner works with it. Times are in epoch milliseconds. */
 export interface Job {
   task: Task;
+  /** Its place in the queue. */
+  rank: number;
   /** Its own score, or that of the highest task that waits for it. */
   score: number;
   deadline: number;
@@ -30,6 +32,7 @@ function jobOf(task: Task, progress: Progress | undefined, now: number): Job {
   const notBefore = task.notBefore === null ? now : Date.parse(task.notBefore);
   return {
     task,
+    rank: 0,
     score: scoreParts(task, now, deadline).total,
     deadline,
     workMs: (task.durationMin - (progress?.doneMin ?? 0)) * MINUTE_MS,
@@ -38,7 +41,7 @@ function jobOf(task: Task, progress: Progress | undefined, now: number): Job {
   };
 }
 
-function byRank(a: Job, b: Job): number {
+function byScore(a: Job, b: Job): number {
   if (a.score !== b.score) return b.score - a.score;
   if (a.deadline !== b.deadline) return a.deadline < b.deadline ? -1 : 1;
   return compare(a.task.createdAt, b.task.createdAt) || compare(a.task.id, b.task.id);
@@ -58,7 +61,7 @@ function withAwaitedFirst(ranked: readonly Job[]): Job[] {
     for (let job = path.pop(); job; job = path.pop()) {
       reached.add(job);
       const awaited = job.task.afterTaskIds.flatMap((id) => byId.get(id) ?? []);
-      const [next] = awaited.filter((other) => !reached.has(other)).sort(byRank);
+      const [next] = awaited.filter((other) => !reached.has(other)).sort(byScore);
       if (next) {
         path.push(job, next);
       } else {
@@ -84,6 +87,15 @@ export function queueOf(
     jobs.push(jobOf(task, progress.get(task.id), now));
     anyWaits ||= task.afterTaskIds.length > 0;
   }
-  jobs.sort(byRank);
-  return anyWaits ? withAwaitedFirst(jobs) : jobs;
+  jobs.sort(byScore);
+  const queue = anyWaits ? withAwaitedFirst(jobs) : jobs;
+  queue.forEach((job, rank) => (job.rank = rank));
+  return queue;
+}
+
+/** A task after all those that it waits for, directly or not. */
+export function withAwaited(job: Job): Job[] {
+  const chain = new Set([job]);
+  for (const { awaits } of chain) for (const awaited of awaits) chain.add(awaited);
+  return [...chain].sort((a, b) => a.rank - b.rank);
 }

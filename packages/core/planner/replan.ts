@@ -10,7 +10,7 @@ import {
   type Records,
 } from "../records";
 import { dueInstances } from "../repeats";
-import { heldLayout } from "./arrange";
+import { arrange } from "./arrange";
 import { availabilityOf } from "./availability";
 import { planOf } from "./blocks";
 import { derivedChanges, outlookOf } from "./findings";
@@ -61,7 +61,7 @@ export function replan(given: Records, moment: Moment): Replanned {
     planned = plannedBlocks(records);
   }
 
-  const layout = heldLayout(planned, queue, availability).placeAll(queue);
+  const layout = arrange(planned, queue, availability, records.settings.protectDeadlines);
   const plan = planOf(layout, records, planned, moment);
   if (plan !== records.plan) write([{ kind: "plan", record: plan }]);
 

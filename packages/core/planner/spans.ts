@@ -20,6 +20,10 @@ export function totalMs(spans: readonly Span[]): number {
   return spans.reduce((sum, { start, end }) => sum + end - start, 0);
 }
 
+export function longestMs(stretches: readonly Span[]): number {
+  return Math.max(0, ...stretches.map(({ start, end }) => end - start));
+}
+
 export function padded({ start, end }: Span, paddingMs: number): Span {
   return { start: start - paddingMs, end: end + paddingMs };
 }

@@ -1,5 +1,5 @@
 import { doneBlocksOf, finished, intoHistory, minutesIn } from "../planner";
-import { deletion, type Edit, type PlanBlock, type Task } from "../records";
+import { deletion, type Change, type Edit, type PlanBlock, type Task } from "../records";
 import { toInstant } from "../time";
 import { plannedBlockById, plannedBlocksOf, taskById } from "./look-up";
 
@@ -38,14 +38,28 @@ function blocksToTakeBack(task: Task, done: readonly PlanBlock[]): PlanBlock[] {
   );
 }
 
+function reopened(task: Task, takenBack: readonly PlanBlock[]): Change[] {
+  return [
+    ...takenBack.map((block) => deletion("planBlock", block)),
+    { kind: "task", record: { ...task, status: "open", completedAt: null } },
+  ];
+}
+
 /** Opens a done or archived task again. */
 export function reopenTask(taskId: string): Edit {
   return (records) => {
     const task = taskById(records, taskId);
-    const takenBack = blocksToTakeBack(task, doneBlocksOf(records, taskId));
-    return [
-      ...takenBack.map((block) => deletion("planBlock", block)),
-      { kind: "task", record: { ...task, status: "open", completedAt: null } },
-    ];
+    return reopened(task, blocksToTakeBack(task, doneBlocksOf(records, taskId)));
+  };
+}
+
+/** Takes the tick off one done part. */
+export function reopenBlock(blockId: string): Edit {
+  return (records) => {
+    const block = records.planBlock.get(blockId);
+    if (block?.state !== "done" || block.deleted) return [];
+    const task = { ...taskById(records, block.taskId), completedAt: null };
+    const others = doneBlocksOf(records, task.id).filter((other) => other !== block);
+    return reopened(task, [block, ...blocksToTakeBack(task, others)]);
   };
 }

@@ -44,3 +44,8 @@ export function finishWorkForToday(): Edit {
     ];
   };
 }
+
+/** Takes "Done for today" back. */
+export function resumeWork(): Edit {
+  return changeSettings({ workDoneOn: null });
+}

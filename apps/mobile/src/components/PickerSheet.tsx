@@ -1,7 +1,7 @@
+import { foldText } from "@hourfern/core/search";
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 
-import { foldText } from "@/lib/search";
 import { sizes } from "@/theme";
 
 import { EmptyState } from "./EmptyState";

@@ -15,7 +15,7 @@ export const HELP_KEY = "?";
 export const SHORTCUTS: readonly { key: string; label: string; run: () => void }[] = [
   { key: "N", label: "Add a task", run: () => router.push("/editor") },
   { key: "B", label: "Add several tasks", run: () => router.push("/brain-dump") },
-  { key: "/", label: "Search tasks", run: () => router.navigate("/tasks") },
+  { key: "/", label: "Search tasks", run: () => router.navigate("/tasks?search=1") },
   { key: "Z", label: "Undo", run: undo },
   ...TABS.map(({ label, href }, index) => ({
     key: String(index + 1),

@@ -1,7 +1,0 @@
-/** Lower case without accents, so that "sao paulo" finds "São Paulo". */
-export function foldText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-}

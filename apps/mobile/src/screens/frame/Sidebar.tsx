@@ -7,6 +7,7 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Logo } from "@/components/Logo";
+import { SyncStatus } from "@/components/SyncStatus";
 import { Tappable } from "@/components/Tappable";
 import { sizes } from "@/theme";
 
@@ -49,6 +50,7 @@ export function Sidebar(props: BottomTabBarProps): ReactNode {
             </Tappable>
           ))}
         </View>
+        <SyncStatus />
       </ScrollView>
     </View>
   );

@@ -10,6 +10,8 @@ import { TimeZoneRow } from "@/components/TimeZoneRow";
 import { ShortcutSheet } from "@/screens/frame/ShortcutSheet";
 import { useEngineState, useRuntime } from "@/state/runtime-context";
 
+import { AccountSection } from "./AccountSection";
+
 export function SettingsScreen(): ReactNode {
   const { engine } = useRuntime();
   const zone = useEngineState((state) => state.records.settings.timeZone);
@@ -17,6 +19,7 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <Screen title="Settings">
+      <AccountSection />
       <RowGroup title="Your time">
         <Row
           icon="time-outline"

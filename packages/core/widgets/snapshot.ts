@@ -47,7 +47,7 @@ export const widgetTickSchema = z.object({
 });
 export type WidgetTick = z.infer<typeof widgetTickSchema>;
 
-const TOP_TASKS = 3;
+export const TOP_TASKS = 3;
 
 export interface WidgetContent extends Pick<WidgetEntry, "left" | "fromEarlier"> {
   tasks: WidgetTask[];

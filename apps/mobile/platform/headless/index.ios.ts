@@ -1,0 +1,1 @@
+export { defineRefreshTask as defineHeadlessTasks } from "./refresh-task";

@@ -1,0 +1,4 @@
+import type { WidgetService } from "@/services/widgets";
+
+/** A browser has no home screen. */
+export const widgets: WidgetService | undefined = undefined;

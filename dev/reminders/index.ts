@@ -1,4 +1,4 @@
-import { remindersFor, soonestReminders } from "@hourfern/core/reminders";
+import { reconcile, remindersFor } from "@hourfern/core/reminders";
 
 import type { ClockService } from "@/services/clock";
 import type { ReminderService } from "@/services/reminders";
@@ -16,11 +16,11 @@ export function createLocalReminders(clock: ClockService): ReminderService {
     openExactAlarmSettings: undefined,
     async schedule(blocks, leadMin, summaries) {
       const permission = await service.schedule(blocks, leadMin, summaries);
-      const pending = soonestReminders(remindersFor(blocks, leadMin, summaries), clock.now());
-      const [next] = pending;
+      const { wanted } = reconcile(remindersFor(blocks, leadMin, summaries), clock.now());
+      const [next] = wanted;
       if (permission === "granted" && next) {
         const when = new Date(next.at).toLocaleString();
-        const report = `Reminders: ${pending.length} pending, next "${next.title}" on ${when}`;
+        const report = `Reminders: ${wanted.length} pending, next "${next.title}" on ${when}`;
         if (report !== lastReport) console.info(report);
         lastReport = report;
       }

@@ -1,7 +1,7 @@
 import {
   blockOf,
+  reconcile,
   remindersFor,
-  soonestReminders,
   type Reminder,
   type ReminderBlock,
 } from "@hourfern/core/reminders";
@@ -41,7 +41,7 @@ export function createRecordingReminders(clock: ClockService): RecordingReminder
     schedule(blocks, leadMin, summaries) {
       service.calls.push({ name: "schedule", blocks, leadMin });
       const all = service.permission === "granted" ? remindersFor(blocks, leadMin, summaries) : [];
-      service.pending = soonestReminders(all, clock.now());
+      service.pending = reconcile(all, clock.now()).wanted;
       return Promise.resolve(service.permission);
     },
     cancelAll() {

@@ -1,4 +1,5 @@
+export * from "./answers";
 export * from "./from-plan";
-export { soonestReminders } from "./pending";
-export * from "./reminder";
+export { reconcile, type HeldReminders } from "./pending";
+export { blockOf, remindersFor, type MorningSummary, type Reminder, type ReminderBlock } from "./reminder";
 export * from "./shown-block";

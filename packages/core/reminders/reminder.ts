@@ -22,27 +22,24 @@ export interface MorningSummary extends Message {
 
 export interface Reminder extends Message {
   /**
-   * "blockId_taskId_start_end_digest", or "date_digest" for a summary. The digest covers time and
+   * "blockId_taskId_start.end.digest", or "date.digest" for a summary. The digest covers time and
    * words, so the system's list of pending ids alone tells which reminders are still right.
    */
   id: string;
 }
 
-const SEPARATOR = "_";
-
-function reminderAbout(subject: (string | number)[], { at, title, body }: Message): Reminder {
-  const digest = derivedId(JSON.stringify([at, title, body]));
-  return { id: [...subject, digest].join(SEPARATOR), at, title, body };
+function reminderOf(idStart: string, { at, title, body }: Message): Reminder {
+  return { id: `${idStart}.${derivedId(JSON.stringify([at, title, body]))}`, at, title, body };
 }
 
-/** The block's id or the summary's date. It stays the same when the words or the lead change. */
+/** What a reminder announces: a block's start, or a day. New words or another lead keep it. */
 export function subjectOf(reminderId: string): string {
-  return reminderId.slice(0, reminderId.indexOf(SEPARATOR));
+  return reminderId.slice(0, reminderId.indexOf("."));
 }
 
 /** Null for a morning summary. */
 export function blockOf(reminderId: string): ShownBlock | null {
-  const [blockId, taskId, start, end] = reminderId.split(SEPARATOR);
+  const [blockId, taskId, start, end] = reminderId.split(/[_.]/);
   const fields = { blockId, taskId, start: Number(start), end: Number(end) };
   return shownBlockSchema.safeParse(fields).data ?? null;
 }
@@ -55,9 +52,9 @@ export function remindersFor(
 ): Reminder[] {
   const starts = leadMin === 0 ? "Starts now" : `Starts in ${formatDuration(leadMin)}`;
   return [
-    ...summaries.map((summary) => reminderAbout([summary.date], summary)),
+    ...summaries.map((summary) => reminderOf(summary.date, summary)),
     ...blocks.map(({ blockId, taskId, start, end, title, details }) =>
-      reminderAbout([blockId, taskId, start, end], {
+      reminderOf(`${blockId}_${taskId}_${start}.${end}`, {
         at: start - leadMin * MINUTE_MS,
         title,
         body: `${starts} · ${details}`,

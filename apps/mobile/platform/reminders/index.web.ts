@@ -1,8 +1,7 @@
 import {
   blockOf,
+  reconcile,
   remindersFor,
-  soonestReminders,
-  subjectOf,
   type Reminder,
 } from "@hourfern/core/reminders";
 import { MINUTE_MS } from "@hourfern/core/time";
@@ -38,7 +37,7 @@ export function createReminderService({ clock }: ReminderOptions): ReminderServi
         notification.close();
         respond?.({ action: "open", block: blockOf(id), opensApp: true });
       });
-      onShow.set(subjectOf(id), notification);
+      onShow.set(id, notification);
     } catch {
       // Phone browsers refuse the constructor and notify through the service worker alone.
       void navigator.serviceWorker.ready.then((worker) => worker.showNotification(title, options));
@@ -55,13 +54,13 @@ export function createReminderService({ clock }: ReminderOptions): ReminderServi
   }
 
   function replace(reminders: readonly Reminder[]): void {
-    const subjects = new Set(reminders.map(({ id }) => subjectOf(id)));
-    for (const [subject, notification] of onShow) {
-      if (subjects.has(subject)) continue;
-      notification.close();
-      onShow.delete(subject);
+    const held = { pending: pending.map(({ id }) => id), onShow: [...onShow.keys()] };
+    const { wanted, toDismiss } = reconcile(reminders, clock.now(), held);
+    for (const id of toDismiss) {
+      onShow.get(id)?.close();
+      onShow.delete(id);
     }
-    pending = soonestReminders(reminders, clock.now(), new Set(pending.map(({ id }) => id)));
+    pending = wanted;
     showDue();
   }
 

@@ -1,4 +1,4 @@
-import { blockOf, soonestReminders, subjectOf, type Reminder } from "@hourfern/core/reminders";
+import { blockOf, reconcile, type HeldReminders, type Reminder } from "@hourfern/core/reminders";
 import * as Notifications from "expo-notifications";
 
 import type { ClockService } from "@/services/clock";
@@ -25,12 +25,13 @@ async function arm({ id, at, title, body }: Reminder): Promise<void> {
   });
 }
 
-async function dismissAllBut(reminders: readonly Reminder[]): Promise<void> {
-  const subjects = new Set(reminders.map(({ id }) => subjectOf(id)));
-  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
-    if (subjects.has(subjectOf(request.identifier))) continue;
-    await Notifications.dismissNotificationAsync(request.identifier);
-  }
+async function readHeld(): Promise<HeldReminders> {
+  const pending = await Notifications.getAllScheduledNotificationsAsync();
+  const onShow = await Notifications.getPresentedNotificationsAsync();
+  return {
+    pending: pending.map(({ identifier }) => identifier),
+    onShow: onShow.map(({ request }) => request.identifier),
+  };
 }
 
 export function createScheduler(clock: ClockService): Scheduler {
@@ -40,20 +41,16 @@ export function createScheduler(clock: ClockService): Scheduler {
 
   return {
     async replace(reminders) {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
-      const pending = new Set(requests.map(({ identifier }) => identifier));
-      const wanted = soonestReminders(reminders, clock.now(), pending);
-      const wantedIds = new Set(wanted.map(({ id }) => id));
-      for (const id of pending) {
-        if (!wantedIds.has(id)) await Notifications.cancelScheduledNotificationAsync(id);
-      }
+      const held = await readHeld();
+      const { wanted, toCancel, toDismiss } = reconcile(reminders, clock.now(), held);
+      for (const id of toDismiss) await Notifications.dismissNotificationAsync(id);
+      for (const id of toCancel) await Notifications.cancelScheduledNotificationAsync(id);
       for (const reminder of wanted) {
-        const isArmed = pending.has(reminder.id) && armed.has(reminder.id);
+        const isArmed = held.pending.includes(reminder.id) && armed.has(reminder.id);
         // iOS refuses a time that has passed, be it by a millisecond.
         if (!isArmed && reminder.at > clock.now()) await arm(reminder);
       }
-      armed = wantedIds;
-      await dismissAllBut(reminders);
+      armed = new Set(wanted.map(({ id }) => id));
     },
     distrustPending: () => armed.clear(),
   };

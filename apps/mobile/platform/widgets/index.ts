@@ -1,4 +1,4 @@
 import type { WidgetService } from "@/services/widgets";
 
 /** A browser has no home screen. */
-export const widgets: WidgetService | undefined = undefined;
+export const widgets: WidgetService | null = null;

@@ -13,7 +13,8 @@ const { light, dark } = palettes;
 const appId = process.env.HOURFERN_APP_ID || "app.hourfern";
 const appGroup = `group.${appId}`;
 const buildNumber = process.env.HOURFERN_BUILD_NUMBER || "1";
-if (!/^[1-9]\d*$/.test(buildNumber)) throw new Error("HOURFERN_BUILD_NUMBER must be a whole number");
+if (!/^[1-9]\d*$/.test(buildNumber))
+  throw new Error("HOURFERN_BUILD_NUMBER must be a whole number");
 
 /** The shortest period that Android allows. */
 const updatePeriodMillis = 30 * 60 * 1000;

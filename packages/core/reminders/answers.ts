@@ -1,5 +1,13 @@
-import { isOpen, plannedBlock, plannedBlocks } from "../planner";
-import { UNSTAMPED, withChanges, type Edit, type PlanBlock, type Records, type Task } from "../records";
+import { plannedEntries, type BlockEntry } from "../agenda";
+import { isOpen, plannedBlock } from "../planner";
+import {
+  UNSTAMPED,
+  withChanges,
+  type Edit,
+  type PlanBlock,
+  type Records,
+  type Task,
+} from "../records";
 import { finishBlock, releaseBlock } from "../tasks";
 import { dateAt, toInstant } from "../time";
 import type { ShownBlock } from "./shown-block";
@@ -7,9 +15,10 @@ import type { ShownBlock } from "./shown-block";
 // An answer from a reminder or a widget can come late, and twice. Where it has nothing left to do,
 // these edits change nothing.
 
-function stillPlanned(records: Records, { blockId, start }: ShownBlock): PlanBlock | undefined {
-  return plannedBlocks(records).find(
-    (block) => block.id === blockId && block.start === toInstant(start),
+/** The block's entry in the plan, unless it has left the plan or moved. */
+export function stillPlanned(records: Records, shown: ShownBlock): BlockEntry | undefined {
+  return plannedEntries(records).find(
+    ({ block, start }) => block.id === shown.blockId && start === shown.start,
   );
 }
 
@@ -31,7 +40,7 @@ export function finishShownBlock(shown: ShownBlock, doneAt: number): Edit {
     const past = records.planBlock.get(shown.blockId);
     if (!task || !isOpen(task) || past?.state === "done" || past?.deleted) return [];
 
-    const block = stillPlanned(records, shown) ?? asShown(records, task, shown);
+    const block = stillPlanned(records, shown)?.block ?? asShown(records, task, shown);
     const whilePlanned = withChanges(
       records,
       [{ kind: "plan", record: { ...records.plan, blocks: [block] } }],

@@ -19,7 +19,7 @@ const BUTTON_TASK = "answer-reminder";
 function defineButtonTask(runtime: Runtime): void {
   defineTask<NotificationTaskPayload>(BUTTON_TASK, async ({ data }) => {
     if (!("actionIdentifier" in data)) return;
-    await runtime.reminders.respond(readResponse(data, false));
+    await runtime.reminders.answerUnseen(readResponse(data, false));
     await refreshInBackground(runtime);
   });
   registerTaskAsync(BUTTON_TASK).catch(warnOf("Registering the reminders' buttons"));

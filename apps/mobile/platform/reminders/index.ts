@@ -16,7 +16,10 @@ import { isBlockChannelOff, readPermission, setUpNotifications } from "./setup";
 const ANDROID_12 = 31;
 
 /** Reminders as notifications that the phone delivers by itself, with no push service. */
-export function createReminderService({ clock, hasHeadlessTasks }: ReminderOptions): ReminderService {
+export function createReminderService({
+  clock,
+  hasHeadlessTasks,
+}: ReminderOptions): ReminderService {
   // With the app killed, a button that doesn't open it reaches our code on Android alone.
   const buttonsOpenApp = !(Platform.OS === "android" && hasHeadlessTasks);
   const scheduler = createScheduler(clock);

@@ -1,9 +1,4 @@
-import {
-  blockOf,
-  reconcile,
-  remindersFor,
-  type Reminder,
-} from "@hourfern/core/reminders";
+import { blockOf, reconcile, remindersFor, type Reminder } from "@hourfern/core/reminders";
 import { MINUTE_MS } from "@hourfern/core/time";
 
 import type { ReminderPermission, ReminderResponse, ReminderService } from "@/services/reminders";

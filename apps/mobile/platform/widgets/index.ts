@@ -1,4 +1,5 @@
+import type { ClockService } from "@/services/clock";
 import type { WidgetService } from "@/services/widgets";
 
 /** A browser has no home screen. */
-export const widgets: WidgetService | null = null;
+export const createWidgetService: (clock: ClockService) => WidgetService | null = () => null;

@@ -13,7 +13,9 @@ export function ReminderOffer({ className }: { className?: string }): ReactNode 
   const leadMin = useEngineState(({ records }) => records.settings.reminderLeadMin);
   const isDue = useEngineState(
     ({ records, local }) =>
-      records.settings.notificationsOn && !local.askedForReminders && records.plan.blocks.length > 0,
+      records.settings.notificationsOn &&
+      !local.askedForReminders &&
+      records.plan.blocks.length > 0,
   );
   if (!canAsk || !isDue) return null;
 

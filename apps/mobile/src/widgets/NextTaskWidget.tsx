@@ -3,7 +3,16 @@
 import type { ReactElement } from "react";
 import { FlexWidget, TextWidget } from "react-native-android-widget";
 
-import { ALL_CLEAR, AllClear, ContextPill, QuietText, Tick, TOUCH_TARGET, WidgetCard, type WidgetProps } from "./parts";
+import {
+  ALL_CLEAR,
+  AllClear,
+  ContextPill,
+  QuietText,
+  Tick,
+  TOUCH_TARGET,
+  WidgetCard,
+  type WidgetProps,
+} from "./parts";
 
 /** Under this height in dp, a title's second line would push the time out of the widget. */
 const TWO_LINES_FROM = 156;
@@ -23,7 +32,10 @@ export function NextTaskWidget({
   }
   const heading = content.fromEarlier ? "Still open" : "Next";
   return (
-    <WidgetCard colors={colors} label={`${heading}: ${task.title}, ${task.timeRange}, ${task.context}`}>
+    <WidgetCard
+      colors={colors}
+      label={`${heading}: ${task.title}, ${task.timeRange}, ${task.context}`}
+    >
       <FlexWidget
         style={{ flex: 1, height: 0, width: "match_parent", paddingHorizontal: 10, paddingTop: 10 }}
       >

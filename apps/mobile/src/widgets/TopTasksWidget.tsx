@@ -4,7 +4,20 @@ import { TOP_TASKS, type WidgetTask } from "@hourfern/core/widgets";
 import type { ReactElement } from "react";
 import { FlexWidget, SvgWidget, TextWidget } from "react-native-android-widget";
 
-import { ALL_CLEAR, AllClear, CENTRED, ContextPill, lineIcon, linkTo, QuietText, Tick, TOUCH_TARGET, WidgetCard, type Themed, type WidgetProps } from "./parts";
+import {
+  ALL_CLEAR,
+  AllClear,
+  CENTRED,
+  ContextPill,
+  lineIcon,
+  linkTo,
+  QuietText,
+  Tick,
+  TOUCH_TARGET,
+  WidgetCard,
+  type Themed,
+  type WidgetProps,
+} from "./parts";
 
 const ROW = { flexDirection: "row", alignItems: "center", width: "match_parent" } as const;
 const PLUS = "M12 4v16M4 12h16";
@@ -17,7 +30,13 @@ function AddLink({ colors }: Themed): ReactElement {
       style={{ ...CENTRED, width: TOUCH_TARGET, height: TOUCH_TARGET, marginHorizontal: 5 }}
     >
       <FlexWidget
-        style={{ ...CENTRED, width: 34, height: 34, borderRadius: 17, backgroundColor: colors.accent }}
+        style={{
+          ...CENTRED,
+          width: 34,
+          height: 34,
+          borderRadius: 17,
+          backgroundColor: colors.accent,
+        }}
       >
         <SvgWidget svg={lineIcon(PLUS, colors.onAccent)} style={{ width: 20, height: 20 }} />
       </FlexWidget>
@@ -48,12 +67,17 @@ function TaskLine({ colors, task }: Themed & { task: WidgetTask }): ReactElement
 export function TopTasksWidget({ colors, content }: WidgetProps): ReactElement {
   const { tasks, left, fromEarlier } = content;
   const heading = fromEarlier ? "Still open" : "Today";
-  const spoken = tasks.map(({ title, time, context }) => `${title}, ${time}, ${context}`).join("; ");
+  const spoken = tasks
+    .map(({ title, time, context }) => `${title}, ${time}, ${context}`)
+    .join("; ");
   return (
     <WidgetCard colors={colors} label={`${heading}: ${spoken || ALL_CLEAR}`}>
       <FlexWidget style={{ ...ROW, paddingLeft: 11, paddingTop: 4 }}>
         <FlexWidget style={{ flex: 1, width: 0 }}>
-          <TextWidget text={heading} style={{ fontSize: 16, fontWeight: "700", color: colors.ink }} />
+          <TextWidget
+            text={heading}
+            style={{ fontSize: 16, fontWeight: "700", color: colors.ink }}
+          />
         </FlexWidget>
         {left > 0 && <QuietText colors={colors} text={`${left} left`} />}
         <AddLink colors={colors} />

@@ -4,7 +4,12 @@
 import type { Context } from "@hourfern/core/records";
 import type { WidgetContent, WidgetTask } from "@hourfern/core/widgets";
 import type { PropsWithChildren, ReactElement } from "react";
-import { FlexWidget, SvgWidget, TextWidget, type ClickActionProps } from "react-native-android-widget";
+import {
+  FlexWidget,
+  SvgWidget,
+  TextWidget,
+  type ClickActionProps,
+} from "react-native-android-widget";
 
 import { CONTEXT_LABELS } from "@/lib/labels";
 import type { Palette } from "@/theme";
@@ -84,7 +89,13 @@ export function Tick({ colors, task }: Themed & { task: WidgetTask }): ReactElem
       style={{ ...CENTRED, width: TOUCH_TARGET, height: "match_parent" }}
     >
       <FlexWidget
-        style={{ width: 22, height: 22, borderRadius: 11, borderWidth: 1.5, borderColor: colors.accent }}
+        style={{
+          width: 22,
+          height: 22,
+          borderRadius: 11,
+          borderWidth: 1.5,
+          borderColor: colors.accent,
+        }}
       />
     </FlexWidget>
   );

@@ -13,6 +13,9 @@ module.exports = (config) => ({
   frameworks: ["UserNotifications"],
   entitlements: { "com.apple.security.application-groups": [config.extra.appGroup] },
   colors: Object.fromEntries(
-    Object.entries(palettes.light).map(([name, light]) => [name, { light, dark: palettes.dark[name] }]),
+    Object.entries(palettes.light).map(([name, light]) => [
+      name,
+      { light, dark: palettes.dark[name] },
+    ]),
   ),
 });

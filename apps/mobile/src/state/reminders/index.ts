@@ -5,8 +5,10 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Services } from "@/services";
 import type { ReminderPermission } from "@/services/reminders";
 
+import type { Account } from "../account";
 import { followPlan } from "../background/follow-plan";
 import type { Engine } from "../engine";
+import { keepEndpoint } from "./endpoint";
 import { createResponses, type Responses } from "./responses";
 
 interface RemindersState {
@@ -28,9 +30,11 @@ export interface Reminders extends Responses {
 export function createReminders(
   engine: Engine,
   services: Pick<Services, "reminders" | "locale">,
+  account: Account,
 ): Reminders {
   const { reminders: service } = services;
   const store = createStore<RemindersState>(() => ({ permission: null }));
+  keepEndpoint(engine, service, account);
 
   const refresh = followPlan(engine, services, async (state, format) => {
     const { onboarded, notificationsOn, reminderLeadMin } = state.records.settings;

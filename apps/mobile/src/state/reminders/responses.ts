@@ -5,51 +5,38 @@ import type { ReminderResponse, ReminderService } from "@/services/reminders";
 
 import type { Engine } from "../engine";
 
-/** What the screens should show after a tap on a reminder. */
-export type ReminderOutcome =
-  | { kind: "today" }
-  | { kind: "task"; taskId: string }
-  | { kind: "done" | "notNow"; taskId: string; undo: () => void };
+type Listener = (response: ReminderResponse) => void;
 
 export interface Responses {
-  /** Needs no screen, and opens the stored data if the tap started the app. */
-  respond: (response: ReminderResponse) => Promise<void>;
-  /** Also tells of a tap that came before the screens did. Gives the function that stops it. */
-  onOutcome: (listener: (outcome: ReminderOutcome) => void) => () => void;
+  /** Carries out a button where there are no screens, opening the stored data first. */
+  answerUnseen: (response: ReminderResponse) => Promise<void>;
+  /** Lets the screens answer, beginning with taps that came before them. Gives the way to stop. */
+  onResponse: (listener: Listener) => () => void;
 }
 
 export function createResponses(engine: Engine, service: ReminderService): Responses {
-  let show: ((outcome: ReminderOutcome) => void) | undefined;
-  let unseen: ReminderOutcome | undefined;
+  const waiting: ReminderResponse[] = [];
+  let screens: Listener | undefined;
 
-  function carryOut({ action, block }: ReminderResponse): ReminderOutcome | undefined {
-    if (!block) return { kind: "today" };
-    const { taskId } = block;
-    if (action === "open") return { kind: "task", taskId };
-    const { changes, undo } = engine.edit(
-      action === "done" ? finishShownBlock(block, engine.context().now) : releaseShownBlock(block),
-    );
-    return changes.length > 0 ? { kind: action, taskId, undo } : undefined;
-  }
-
-  async function respond(response: ReminderResponse): Promise<void> {
+  async function answerUnseen({ action, block }: ReminderResponse): Promise<void> {
+    if (!block) return;
     await engine.open();
-    const outcome = carryOut(response);
-    if (!outcome) return;
-    if (show) show(outcome);
-    else if (response.opensApp) unseen = outcome;
+    if (action === "done") engine.edit(finishShownBlock(block, engine.context().now));
+    if (action === "notNow") engine.edit(releaseShownBlock(block));
   }
 
-  service.onResponse((response) => void respond(response).catch(warnOf("Answering a reminder")));
+  service.onResponse((response) => {
+    if (screens) screens(response);
+    else if (response.opensApp) waiting.push(response);
+    else answerUnseen(response).catch(warnOf("Answering a reminder"));
+  });
 
   return {
-    respond,
-    onOutcome(listener) {
-      const earlier = unseen;
-      show = listener;
-      unseen = undefined;
-      if (earlier) listener(earlier);
-      return () => (show = undefined);
+    answerUnseen,
+    onResponse(listener) {
+      screens = listener;
+      waiting.splice(0).forEach(listener);
+      return () => (screens = undefined);
     },
   };
 }

@@ -14,5 +14,7 @@ export const syncMetaSchema = z.object({
   /** The last completed pull, by the device's clock. */
   lastSyncedAt: z.number().nullable().default(null),
   clockOffsetMs: z.number().default(0),
+  /** The time of an export that was restored since the last pull. */
+  restoredFrom: z.string().nullable().default(null),
 });
 export type SyncMeta = z.infer<typeof syncMetaSchema>;

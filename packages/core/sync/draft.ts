@@ -34,6 +34,13 @@ export class Draft {
     else this.outbox.delete(key);
   }
 
+  /** Writes a new version and sees to it that it is sent. */
+  edit(change: Change, { automatic }: Pick<Unsent, "automatic">): void {
+    const key = keyOf(change);
+    this.queue(key, this.unsent(key) ?? { base: this.current(key) ?? null, automatic });
+    this.write(change);
+  }
+
   /** Takes a record off this device without telling any other. */
   forget(key: RecordKey): void {
     this.changes.delete(key);

@@ -1,16 +1,7 @@
-import { derivedId, keyOf, type Change, type TimeWindow } from "../records";
+import { without, type Stretch } from "../hours";
+import { derivedId, keyOf, type Change } from "../records";
 import type { Draft } from "./draft";
 import { compareVersions, restamped, stampOf } from "./merge";
-
-type Stretch = Pick<TimeWindow, "start" | "end">;
-
-function without(stretch: Stretch, taken: Stretch): Stretch[] {
-  if (taken.end <= stretch.start || stretch.end <= taken.start) return [stretch];
-  return [
-    { start: stretch.start, end: taken.start },
-    { start: taken.end, end: stretch.end },
-  ].filter(({ start, end }) => start < end);
-}
 
 /** The window cut down to `parts`. Ids and stamps are derived, so every device writes the same. */
 function cutTo(window: Change<"timeWindow">, parts: Stretch[]): Change[] {
@@ -45,10 +36,6 @@ export function settleOverlaps(draft: Draft, arrived: readonly Change[]): void {
         [window.record],
       );
     if (parts[0] === window.record) continue;
-    for (const piece of cutTo(window, parts)) {
-      const key = keyOf(piece);
-      draft.queue(key, draft.unsent(key) ?? { base: draft.current(key) ?? null, automatic: true });
-      draft.write(piece);
-    }
+    for (const piece of cutTo(window, parts)) draft.edit(piece, { automatic: true });
   }
 }

@@ -7,7 +7,13 @@ import { settleUnanswered } from "./lost-replies";
 import { isSameVersion } from "./merge";
 import { settleOverlaps } from "./overlaps";
 import { rebase } from "./rebase";
-import { dropOwnStaleMisses, missedBlockIn, retractStaleMisses } from "./stale-blocks";
+import { keepRestored } from "./restored";
+import {
+  dropOwnStaleMisses,
+  missedBlockIn,
+  recordUnseenMisses,
+  retractStaleMisses,
+} from "./stale-blocks";
 
 const SYNC_TIME_KEPT_TO_MS = 5 * MINUTE_MS;
 
@@ -22,7 +28,7 @@ export interface Pull {
 }
 
 /** Merges the server's version of a record with whatever this device has not sent of it. */
-export function takeIn(draft: Draft, theirs: Change): void {
+function takeIn(draft: Draft, theirs: Change): void {
   const key = keyOf(theirs);
   const mine = draft.current(key);
   const unsent = draft.unsent(key);
@@ -49,7 +55,9 @@ export function mergePull(draft: Draft, pull: Pull, moment: Moment): Partial<Syn
   );
   for (const change of pulled.values()) takeIn(draft, change);
   dropOwnStaleMisses(draft, pulled);
-  retractStaleMisses(draft, pulled, { ...moment, clockOffsetMs });
+  retractStaleMisses(draft, pulled);
+  recordUnseenMisses(draft, pulled, { ...moment, clockOffsetMs });
+  keepRestored(draft);
   settleOverlaps(draft, pull.changes);
   return { lastPulledAt: pull.pulledAt, lastSyncedAt: pull.clock.answeredAt, clockOffsetMs };
 }
@@ -65,6 +73,7 @@ export function isUneventful({ local: { sync }, outbox }: DeviceData, pull: Pull
   return (
     pull.pulledAt === pull.since &&
     outbox.size === 0 &&
+    sync.restoredFrom === null &&
     offsetFrom(sync.clockOffsetMs, pull.clock) === sync.clockOffsetMs &&
     pull.clock.answeredAt - (sync.lastSyncedAt ?? 0) < SYNC_TIME_KEPT_TO_MS
   );

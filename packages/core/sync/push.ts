@@ -5,13 +5,15 @@ import { shareable } from "./content";
 import { Draft } from "./draft";
 import { acknowledge } from "./lost-replies";
 import { isSameVersion } from "./merge";
-import { settleOverlaps } from "./overlaps";
-import { isVoid, takeIn } from "./pull";
+import { isVoid } from "./pull";
 
 /** Far below what the server takes, so that a batch gets through a slow link within the timeout. */
 const MAX_BATCH_CHARS = 400_000;
 
-/** Between two batches, other devices should never see a plan ahead of what it was made from. */
+/**
+ * Between two batches, other devices must not see a plan ahead of what it was made from, nor a
+ * reopened task whose blocks still count as done.
+ */
 const SENDING_ORDER: Record<Kind, number> = {
   settings: 0,
   timeWindow: 0,
@@ -20,8 +22,8 @@ const SENDING_ORDER: Record<Kind, number> = {
   appointment: 1,
   calendar: 1,
   busyMonth: 2,
-  task: 3,
-  planBlock: 4,
+  planBlock: 3,
+  task: 4,
   series: 5,
   plan: 6,
 };
@@ -32,8 +34,6 @@ export interface Push {
   since: string | null;
   ops: readonly Change[];
   refused: readonly { index: number; reason: string }[];
-  /** The server's version of each record whose write lost. */
-  winners: readonly Change[];
 }
 
 export function hasUnsent({ outbox }: Pick<DeviceData, "outbox">): boolean {
@@ -82,8 +82,6 @@ export function pushPatch(data: DeviceData, push: Push): DevicePatch {
     if (reason === undefined) acknowledge(draft, keyOf(sent), sent);
     else refuse(draft, sent, reason);
   }
-  for (const winner of push.winners) takeIn(draft, winner);
-  settleOverlaps(draft, push.winners);
   return draft.toPatch();
 }
 

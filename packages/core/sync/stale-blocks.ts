@@ -1,6 +1,9 @@
+import { applyPatch } from "../device";
+import { replan } from "../planner";
 import {
   deletion,
-  stampAfter,
+  lookUp,
+  withChanges,
   type Change,
   type Moment,
   type PlanBlock,
@@ -8,6 +11,7 @@ import {
 } from "../records";
 import { dateAt } from "../time";
 import type { Draft } from "./draft";
+import { restamped, stampOf } from "./merge";
 
 type Pulled = ReadonlyMap<RecordKey, Change>;
 
@@ -52,16 +56,31 @@ export function dropOwnStaleMisses(draft: Draft, pulled: Pulled): void {
   }
 }
 
-/** Deletes the blocks that another device wrote off because it had not heard of a Done here. */
-export function retractStaleMisses(draft: Draft, pulled: Pulled, moment: Moment): void {
-  for (const [key, change] of pulled) {
+/** Deletes the blocks that another device wrote off because an edit here had not reached it. */
+export function retractStaleMisses(draft: Draft, pulled: Pulled): void {
+  const { records, outbox } = draft.before;
+  const unsentPlan = outbox.get("plan");
+  for (const change of pulled.values()) {
     const block = missedBlockIn(change);
-    if (!block || draft.before.records.planBlock.has(block.id)) continue;
-    if (draft.unsent(`task:${block.taskId}`) && wasDoneInTime(draft, block)) {
-      draft.write(
-        deletion("planBlock", { ...block, updatedAt: stampAfter(block.updatedAt, moment) }),
-      );
-      draft.queue(key, { base: change, automatic: true });
+    if (!block || records.planBlock.has(block.id)) continue;
+    const wasMovedHere =
+      unsentPlan?.automatic === false &&
+      holds(unsentPlan.base, block) &&
+      !holds(lookUp(records, "plan"), block);
+    if (wasMovedHere || (draft.unsent(`task:${block.taskId}`) && wasDoneInTime(draft, block))) {
+      draft.edit(restamped(deletion("planBlock", block), stampOf(change) + 1), { automatic: true });
     }
+  }
+}
+
+/** Rolls over a pulled plan that lost to this device's, for the tasks that this device never knew. */
+export function recordUnseenMisses(draft: Draft, pulled: Pulled, moment: Moment): void {
+  const theirs = pulled.get("plan");
+  if (!theirs || draft.unsent("plan")?.base !== theirs) return;
+  const { records } = applyPatch(draft.before, draft.toPatch());
+  for (const change of replan(withChanges(records, [theirs]), moment).changes) {
+    const block = missedBlockIn(change);
+    if (block && !draft.before.records.task.has(block.taskId))
+      draft.edit(change, { automatic: true });
   }
 }

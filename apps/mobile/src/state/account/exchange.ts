@@ -1,5 +1,5 @@
 import { CALLS, readChange } from "@hourfern/core/contracts";
-import { keyOf, type Change, type RecordKey } from "@hourfern/core/records";
+import { keyOf, type Change } from "@hourfern/core/records";
 import {
   isUneventful,
   isVoid,
@@ -30,13 +30,17 @@ function readChanges(wire: readonly unknown[]): Change[] {
   }
 }
 
-/** Fetches every page since the bookmark. Nothing is taken in until the last has come. */
+/**
+ * Fetches every page since the bookmark. The `winners` of the push before join it, since alone they
+ * may be half of another device's change.
+ */
 export async function pullAll(
   { api, userId }: Pick<Connection, "api" | "userId">,
   since: string | null,
   clock: ClockService,
+  winners: readonly Change[] = [],
 ): Promise<Pull> {
-  const latest = new Map<RecordKey, Change>();
+  const latest = new Map(winners.map((change) => [keyOf(change), change]));
   for (let from = since; ;) {
     const askedAt = clock.now();
     const page = await api(CALLS.pull, from === null ? {} : { query: { since: from } });
@@ -49,7 +53,10 @@ export async function pullAll(
 }
 
 /** A proxy may take less than the server does, so a batch that is too large is halved. */
-async function send(api: Api, ops: Change[]): Promise<Pick<Push, "ops" | "refused" | "winners">> {
+async function send(
+  api: Api,
+  ops: Change[],
+): Promise<Pick<Push, "ops" | "refused"> & { winners: Change[] }> {
   try {
     const { refused, winners } = await api(CALLS.push, { body: { ops } });
     return { ops, refused, winners: readChanges(winners) };
@@ -69,8 +76,8 @@ export async function exchange(
   const { userId, api } = connection;
   const current = engine.store.getState;
 
-  for (;;) {
-    const pull = await pullAll(connection, current().local.sync.lastPulledAt, clock);
+  for (let winners: Change[] = []; ;) {
+    const pull = await pullAll(connection, current().local.sync.lastPulledAt, clock, winners);
     if (!isUneventful(current(), pull)) {
       engine.transact(
         (data, moment) => pullPatch(data, pull, moment),
@@ -86,6 +93,7 @@ export async function exchange(
     await engine.saved().catch(() => undefined);
 
     const push = { ...call, ...(await send(api, ops)) };
-    engine.transact((data) => pushPatch(data, push), push.winners.length > 0 ? "sync" : null);
+    engine.transact((data) => pushPatch(data, push), null);
+    winners = push.winners;
   }
 }

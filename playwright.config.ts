@@ -19,6 +19,7 @@ export default defineConfig({
     timezoneId: "Europe/Berlin",
     actionTimeout: 20_000,
     serviceWorkers: "block",
+    contextOptions: { reducedMotion: "reduce" },
     screenshot: "only-on-failure",
     launchOptions: installedChromium(),
   },

@@ -1,5 +1,4 @@
 import { ExpoRoot } from "expo-router";
-import Head from "expo-router/head";
 import type { ReactElement } from "react";
 
 import type { Runtime } from "@/state/runtime";
@@ -16,9 +15,7 @@ export function createApp(runtime: Runtime): () => ReactElement {
   return function App(): ReactElement {
     return (
       <RuntimeContext value={runtime}>
-        <Head.Provider>
-          <ExpoRoot context={routes} />
-        </Head.Provider>
+        <ExpoRoot context={routes} />
       </RuntimeContext>
     );
   };

@@ -1,7 +1,7 @@
 import { dequal } from "dequal";
 
-import { keyOf, lookUp, stampAfter, type Change, type Edit, type Records } from "../records";
-import { toInstant } from "../time";
+import { revisedPlan } from "../planner";
+import { keyOf, lookUp, type Change, type Edit, type Records } from "../records";
 
 type Fields = Record<string, unknown>;
 
@@ -25,7 +25,7 @@ export function undoEdit(before: Records, changes: readonly Change[]): Edit {
       return { kind: change.kind, record: { ...current, ...fields } } as Change;
     });
     if (records.plan === before.plan) return reverted;
-    const planVersion = Date.parse(stampAfter(toInstant(records.plan.planVersion), context));
-    return [...reverted, { kind: "plan", record: { ...before.plan, planVersion } }];
+    const plan = revisedPlan(records.plan, before.plan.blocks, context);
+    return [...reverted, { kind: "plan", record: plan }];
   };
 }

@@ -1,0 +1,1 @@
+export { BrainDumpScreen as default } from "@/screens/brain-dump/BrainDumpScreen";

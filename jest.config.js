@@ -27,11 +27,12 @@ const node = {
   moduleNameMapper,
 };
 
-/** `*.test.tsx` runs once as each kind of phone. */
+/** `*.test.tsx` runs once as each kind of phone, and `*.ios.test.tsx` only as that kind. */
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/{apps/mobile,dev}/**/*.test.tsx"],
+  testPathIgnorePatterns: ["/node_modules/", `\\.(?!${platform})(ios|android)\\.test\\.tsx$`],
   transform: {
     "\\.[jt]sx?$": [
       "babel-jest",

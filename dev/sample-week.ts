@@ -1,5 +1,6 @@
+import { saveAppointment } from "@hourfern/core/busy";
 import { draftOfLine } from "@hourfern/core/capture";
-import { UNSTAMPED, type Edit } from "@hourfern/core/records";
+import type { Edit } from "@hourfern/core/records";
 import { addTasks } from "@hourfern/core/tasks";
 import { addDays, dateAt } from "@hourfern/core/time";
 
@@ -31,17 +32,8 @@ export const addSampleWeek: Edit = (records, context) => {
   const drafts = LINES.map((line) =>
     draftOfLine(line, { now: context.now, zone: timeZone, dateOrder: "dmy" }),
   );
-  const appointments = APPOINTMENTS.map(({ inDays, ...fields }) => ({
-    kind: "appointment" as const,
-    record: {
-      ...UNSTAMPED,
-      ...fields,
-      id: context.newId(),
-      date: addDays(today, inDays),
-      timeZone,
-      repeat: null,
-      deleted: false,
-    },
-  }));
+  const appointments = APPOINTMENTS.flatMap(({ inDays, ...fields }) =>
+    saveAppointment({ ...fields, date: addDays(today, inDays), repeat: null })(records, context),
+  );
   return [...addTasks(drafts)(records, context), ...appointments];
 };

@@ -12,7 +12,9 @@ import { createRecordingFiles } from "../doubles/files";
 import { createManualLifecycle } from "../doubles/lifecycle";
 import { createManualNetwork } from "../doubles/network";
 import { createScriptedCalendars } from "../doubles/phone-calendars";
+import { createRecordingReminders } from "../doubles/reminders";
 import { createMemoryStorage } from "../doubles/storage";
+import { createRecordingWidgets } from "../doubles/widgets";
 import { at, BERLIN, MONDAY_10, newId } from "./builders";
 import { storedValuesOf } from "./stored-values";
 
@@ -27,15 +29,19 @@ export interface DeviceOptions {
 }
 
 async function createDoubles({ at: wall = MONDAY_10, records, local }: DeviceOptions) {
+  const clock = createManualClock(at(wall), BERLIN);
   return {
     storage: createMemoryStorage(records && (await storedValuesOf(records, local))),
-    clock: createManualClock(at(wall), BERLIN),
+    clock,
     lifecycle: createManualLifecycle(),
     files: createRecordingFiles(),
     backend: createUnreachableBackend(),
     credentials: createMemoryCredentials(),
     network: createManualNetwork(),
     phoneCalendars: createScriptedCalendars(),
+    reminders: createRecordingReminders(clock),
+    widgets: createRecordingWidgets(),
+    locale: () => ({ locale: "en-GB" }),
     newId,
   };
 }

@@ -1,3 +1,4 @@
+import { deviceLocale } from "@/lib/device-locale";
 import type { Services } from "@/services";
 
 import { createBackend } from "./backend";
@@ -11,10 +12,11 @@ import { phoneCalendars } from "./phone-calendars";
 import { createStorage } from "./storage";
 
 /** The real services that every entry point uses. */
-export function createPlatformServices(): Services {
+export function createPlatformServices(): Omit<Services, "reminders" | "widgets"> {
   return {
     storage: createStorage(),
     backend: createBackend(),
+    locale: deviceLocale,
     clock,
     credentials,
     files,

@@ -15,6 +15,9 @@ module.exports = {
   // Absolute, because the development entry builds from another folder.
   content: [path.join(__dirname, "src/**/*.{ts,tsx}")],
   presets: [require("nativewind/preset")],
+  // The variables below follow the system, so `dark:` is never used. With the default, "media",
+  // nativewind throws when a development build starts in the browser.
+  darkMode: "class",
   // `font-bold` names a family here, and must not also thicken it.
   corePlugins: { fontWeight: false },
   theme: {

@@ -1,10 +1,12 @@
 import { useEffect, type ReactNode } from "react";
-import { KeyboardAvoidingView, View } from "react-native";
+import { View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SETTLE } from "@/lib/motion";
 import { sizes } from "@/theme";
+
+import { AboveKeyboard } from "./AboveKeyboard";
 
 const RISE = 24;
 
@@ -25,24 +27,26 @@ export function Backdrop({ placement, maxWidth, onDismiss, children }: Props): R
   const isCentred = placement === "centre";
 
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
-      <View
-        className={`flex-1 items-center overflow-hidden ${isCentred ? "justify-center px-[16px]" : "justify-end"}`}
-        style={{
-          paddingTop: top + sizes.gutter,
-          paddingBottom: isCentred ? bottom + sizes.gutter : 0,
-        }}
-      >
-        {/* A bare responder, as a Pressable would take the focus that belongs to the content. */}
+    <View className="flex-1 bg-scrim">
+      <AboveKeyboard>
         <View
-          className="absolute inset-0"
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onDismiss}
-        />
-        <Animated.View style={[{ width: "100%", maxWidth, flexShrink: 1 }, rising]}>
-          {children}
-        </Animated.View>
-      </View>
-    </KeyboardAvoidingView>
+          className={`flex-1 items-center overflow-hidden ${isCentred ? "justify-center px-[16px]" : "justify-end"}`}
+          style={{
+            paddingTop: top + sizes.gutter,
+            paddingBottom: isCentred ? bottom + sizes.gutter : 0,
+          }}
+        >
+          {/* A bare responder, as a Pressable would take the focus that belongs to the content. */}
+          <View
+            className="absolute inset-0"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onDismiss}
+          />
+          <Animated.View style={[{ width: "100%", maxWidth, flexShrink: 1 }, rising]}>
+            {children}
+          </Animated.View>
+        </View>
+      </AboveKeyboard>
+    </View>
   );
 }

@@ -1,11 +1,12 @@
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Platform, View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "@/lib/use-layout";
 import { usePageTitle } from "@/lib/use-page-title";
 
+import { AboveKeyboard } from "./AboveKeyboard";
 import { Backdrop } from "./Backdrop";
 import { IconButton } from "./IconButton";
 import { Layer } from "./Layer";
@@ -59,9 +60,7 @@ export function ModalScreen({
     <View className="flex-1" onAccessibilityEscape={onClose}>
       {isPhone ? (
         <View className="flex-1 bg-card" style={{ paddingTop: top, paddingBottom: bottom }}>
-          <KeyboardAvoidingView behavior="padding" className="flex-1">
-            {content}
-          </KeyboardAvoidingView>
+          <AboveKeyboard>{content}</AboveKeyboard>
         </View>
       ) : (
         <Backdrop placement="centre" maxWidth={560} onDismiss={onClose}>

@@ -1,12 +1,13 @@
 import type { Href } from "expo-router";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { goBack } from "@/lib/navigation";
 import { usePageTitle } from "@/lib/use-page-title";
 import { sizes } from "@/theme";
 
+import { AboveKeyboard } from "./AboveKeyboard";
 import { IconButton } from "./IconButton";
 import { ScreenHeader } from "./ScreenHeader";
 import { ScrollBody } from "./ScrollBody";
@@ -51,7 +52,7 @@ export function Screen({
       className="flex-1 bg-page"
       style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <AboveKeyboard>
         <View className={column}>
           <ScreenHeader
             title={hideTitle ? undefined : title}
@@ -73,7 +74,7 @@ export function Screen({
         )}
         {footer ? <View className={`gap-2 p-[16px] ${column}`}>{footer}</View> : null}
         {floating}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

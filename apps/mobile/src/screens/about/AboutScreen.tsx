@@ -21,6 +21,11 @@ const CREDITS = [
     url: "https://github.com/vvo/tzdb",
   },
   {
+    label: "Country and state names",
+    hint: "Unicode CLDR, Unicode License v3",
+    url: "https://cldr.unicode.org",
+  },
+  {
     label: "Typeface",
     hint: "Inter by the Inter Project Authors, SIL Open Font License 1.1",
     url: "https://github.com/rsms/inter",

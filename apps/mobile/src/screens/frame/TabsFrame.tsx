@@ -9,8 +9,10 @@ import { Sidebar } from "./Sidebar";
 import { TabBar } from "./TabBar";
 import { TABS } from "./tabs";
 import { TabScene } from "./TabScene";
+import { useReminderResponses } from "./use-reminder-responses";
 
 export function TabsFrame(): ReactNode {
+  useReminderResponses();
   const isPhone = useLayout() === "phone";
   return (
     <View className="flex-1 flex-row">

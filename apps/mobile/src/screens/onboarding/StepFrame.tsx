@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
@@ -9,6 +8,8 @@ import { ProgressBar } from "@/components/ProgressBar";
 import { ScrollBody } from "@/components/ScrollBody";
 import { useAnnouncement } from "@/lib/use-announcement";
 import { usePageTitle } from "@/lib/use-page-title";
+
+import { ReturningUser } from "./ReturningUser";
 
 interface Props {
   /** Counted from 0. */
@@ -51,14 +52,7 @@ export function StepFrame({ step, stepCount, onBack, onNext, children }: Props):
             onPress={onNext}
             className="grow"
           />
-          {step === 0 && (
-            <Button
-              variant="plain"
-              label="I already have an account"
-              onPress={() => router.push("/sign-in")}
-              className="w-full"
-            />
-          )}
+          {step === 0 && <ReturningUser />}
         </View>
       </View>
     </SafeAreaView>

@@ -8,9 +8,9 @@ import { RowGroup } from "@/components/RowGroup";
 import { TimeZoneRow } from "@/components/TimeZoneRow";
 
 const PROMISES = [
-  { icon: "flag-outline", text: "What matters most, or is due first, comes first." },
-  { icon: "home-outline", text: "Work stays in working hours, and out of yours." },
-  { icon: "refresh-outline", text: "Whatever you miss is planned again by itself." },
+  { icon: "flag-outline", text: "Urgent and important things come first." },
+  { icon: "home-outline", text: "Work stays out of your private time." },
+  { icon: "refresh-outline", text: "Whatever you miss is planned again." },
 ] as const;
 
 interface Props {

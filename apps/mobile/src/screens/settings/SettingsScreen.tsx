@@ -11,6 +11,8 @@ import { ShortcutSheet } from "@/screens/frame/ShortcutSheet";
 import { useEngineState, useRuntime } from "@/state/runtime-context";
 
 import { AccountSection } from "./AccountSection";
+import { DataSection } from "./DataSection";
+import { RemindersSection } from "./RemindersSection";
 
 export function SettingsScreen(): ReactNode {
   const { engine } = useRuntime();
@@ -44,6 +46,8 @@ export function SettingsScreen(): ReactNode {
           onChange={(timeZone) => engine.edit(changeSettings({ timeZone }))}
         />
       </RowGroup>
+      <RemindersSection />
+      <DataSection />
       <RowGroup title="Hourfern">
         {Platform.OS === "web" && (
           <Row

@@ -1,5 +1,4 @@
-import { without, type HorizonDay, type Outlook, type Span } from "../planner";
-import { roundUpToStep } from "../planner/spans";
+import { roundUpToStep, without, type HorizonDay, type Outlook, type Span } from "../planner";
 import type { Context, Records } from "../records";
 import { plannedEntries, type BlockEntry } from "./entries";
 import { clip, totalMin } from "./spans";

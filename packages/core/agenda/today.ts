@@ -27,6 +27,8 @@ export interface TodayAgenda {
   open: BlockEntry[];
   /** The first block of a later day, once today has none ahead. */
   comesNext: BlockEntry | null;
+  /** Whether "Done for today" has work to move on, or has closed hours that could still be used. */
+  work: "ahead" | "closed" | "none";
 }
 
 /** New blocks start on the next five-minute mark, and should not wait for it to become current. */
@@ -47,6 +49,19 @@ function withGaps(
   });
 }
 
+function workLeft(
+  { records, now }: PlanView,
+  day: DayAgenda,
+  open: readonly BlockEntry[],
+): TodayAgenda["work"] {
+  if (records.settings.workDoneOn === day.date) {
+    return day.hours.some(({ context, end }) => context === "work" && end > now)
+      ? "closed"
+      : "none";
+  }
+  return open.some(({ task, end }) => task.context === "work" && end > now) ? "ahead" : "none";
+}
+
 export function todayAgenda(view: PlanView): TodayAgenda {
   const { records, outlook, now } = view;
   const [today] = outlook.days;
@@ -64,6 +79,7 @@ export function todayAgenda(view: PlanView): TodayAgenda {
     next: withGaps(rest, day.free, records.settings.breakMin),
     done: doneSince(records, day.start),
     open,
+    work: workLeft(view, day, open),
     comesNext: first ? null : (plannedEntries(records).find((entry) => entry.end > now) ?? null),
   };
 }

@@ -1,0 +1,37 @@
+import { savableDeadlines } from "@hourfern/core/advice";
+import { changeSettings, type Records } from "@hourfern/core/records";
+import { useDeferredValue, type ReactNode } from "react";
+
+import { Row } from "@/components/Row";
+import { countOf } from "@/lib/labels";
+import { useRuntime } from "@/state/runtime-context";
+import { useTaskActions } from "@/state/task-actions";
+
+import { Gliding } from "./Gliding";
+
+export function DeadlineOffer({ records }: { records: Records }): ReactNode {
+  const { engine } = useRuntime();
+  const actions = useTaskActions();
+  // The count takes a trial replan, for which no tap should wait.
+  const settled = useDeferredValue(records);
+  const count = savableDeadlines(settled, engine.context());
+  if (count === 0 || records.settings.protectDeadlines) return null;
+  return (
+    <Gliding>
+      <Row
+        icon="shield-checkmark-outline"
+        tone="accent"
+        chevron
+        label={`${countOf(count, "deadline")} can still be met`}
+        hint="Protect deadlines: move tasks forward where that saves one"
+        onPress={() =>
+          actions.run(
+            changeSettings({ protectDeadlines: true }),
+            "Deadlines are protected from now on",
+          )
+        }
+        className="rounded-lg border border-accent/20 bg-tint px-3"
+      />
+    </Gliding>
+  );
+}

@@ -1,0 +1,42 @@
+import type { TodayAgenda } from "@hourfern/core/agenda";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { EmptyState } from "@/components/EmptyState";
+import { useFormat } from "@/lib/use-format";
+
+import { Gliding } from "./Gliding";
+
+/** Stands in for the plan once today has no block ahead. */
+export function NothingAhead({
+  agenda: { open, done, comesNext },
+}: {
+  agenda: TodayAgenda;
+}): ReactNode {
+  const format = useFormat();
+  const allDone = open.length === 0 && done.length > 0;
+  if (comesNext) {
+    const when = format.dayTime(comesNext.start, { inSentence: true });
+    return (
+      <Gliding>
+        <EmptyState
+          icon={allDone ? "checkmark-done" : "leaf-outline"}
+          title={allDone ? "All done for the day" : "Nothing more today"}
+          message={`Next is “${comesNext.task.title}”, ${when}.`}
+          action={{ label: "See the days ahead", onPress: () => router.navigate("/upcoming") }}
+        />
+      </Gliding>
+    );
+  }
+  if (open.length > 0) return null;
+  return (
+    <Gliding>
+      <EmptyState
+        icon={allDone ? "checkmark-done" : "sunny-outline"}
+        title="Nothing planned — add a task"
+        message="Say what needs doing, and Hourfern finds the time for it."
+        action={{ label: "Add a task", onPress: () => router.push("/editor") }}
+      />
+    </Gliding>
+  );
+}

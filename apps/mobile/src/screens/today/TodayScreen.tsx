@@ -1,0 +1,64 @@
+import { todayAgenda } from "@hourfern/core/agenda";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { LayoutAnimationConfig } from "react-native-reanimated";
+
+import { AddButton } from "@/components/AddButton";
+import { IconButton } from "@/components/IconButton";
+import { OfflineBanner } from "@/components/OfflineBanner";
+import { Screen } from "@/components/Screen";
+import { dayOffName } from "@/lib/day-text";
+import { useFormat } from "@/lib/use-format";
+import { usePlanView } from "@/lib/use-plan-view";
+
+import { AgendaSection } from "./AgendaSection";
+import { DayProgress } from "./DayProgress";
+import { DeadlineOffer } from "./DeadlineOffer";
+import { DoneSection } from "./DoneSection";
+import { EarlierSection } from "./EarlierSection";
+import { Gliding } from "./Gliding";
+import { NothingAhead } from "./NothingAhead";
+import { NowCard } from "./NowCard";
+import { PlanAnnouncement } from "./PlanAnnouncement";
+import { UnscheduledLink } from "./UnscheduledLink";
+import { WorkdayEnd } from "./WorkdayEnd";
+
+export function TodayScreen(): ReactElement {
+  const view = usePlanView();
+  const format = useFormat();
+  const agenda = todayAgenda(view);
+  const { day, current } = agenda;
+  return (
+    <Screen
+      title="Today"
+      subtitle={[format.longDate(day.date), dayOffName(day)].filter(Boolean).join(" · ")}
+      actions={
+        <IconButton
+          icon="stats-chart-outline"
+          tone="accent"
+          label="Week in review"
+          onPress={() => router.push("/review")}
+        />
+      }
+      floating={<AddButton />}
+    >
+      <OfflineBanner />
+      <DayProgress agenda={agenda} />
+      <LayoutAnimationConfig skipEntering>
+        <DeadlineOffer records={view.records} />
+        {current && (
+          <Gliding key={current.key}>
+            <NowCard entry={current} now={view.now} />
+          </Gliding>
+        )}
+        <EarlierSection entries={agenda.earlier} />
+        <AgendaSection title="Next" entries={agenda.next} />
+        <NothingAhead agenda={agenda} />
+        <UnscheduledLink count={view.outlook.unscheduled.length} />
+        <DoneSection entries={agenda.done} />
+        <WorkdayEnd work={agenda.work} />
+      </LayoutAnimationConfig>
+      <PlanAnnouncement open={agenda.open} />
+    </Screen>
+  );
+}

@@ -29,8 +29,10 @@ export function settleUnanswered(draft: Draft, pulled: ReadonlyMap<RecordKey, Ch
     const unsent = draft.unsent(key);
     return unsent?.sent ? { key, unsent, sent: unsent.sent, theirs: pulled.get(key) } : [];
   });
-  // A push is stored whole or not at all, so one of its records speaks for the rest.
-  const arrived = unanswered.some(({ sent, theirs }) => isSameVersion(theirs, sent));
+  // A push is stored whole or not at all, so one edit that only this device made speaks for the rest.
+  const arrived = unanswered.some(
+    ({ unsent, sent, theirs }) => !unsent.automatic && isSameVersion(theirs, sent),
+  );
 
   for (const { key, unsent, sent, theirs } of unanswered) {
     const isBehind = theirs && compareVersions(theirs, sent) >= 0;

@@ -14,7 +14,7 @@ import {
 import { addDays, dateAt, toInstant, type IsoDate } from "../time";
 import { nextAfterDone } from "./after-done";
 import { instancesByCalendar, type Horizon } from "./by-calendar";
-import { isInstance, type Instance } from "./instances";
+import { isInstance, isUnsettled, type Instance } from "./instances";
 
 /** To be saved on this device, and neither stamped nor synced. */
 export interface DueInstances {

@@ -7,6 +7,7 @@ import {
   MAX_EARLIER_PATTERNS,
   parseInput,
   patternSchema,
+  stampAfter,
   type Change,
   type Edit,
   type Pattern,

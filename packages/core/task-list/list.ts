@@ -8,13 +8,11 @@ export interface TaskEntry {
   next: PlanBlock | null;
 }
 
-type Listed = Pick<Records, "task" | "plan" | "series">;
-
 const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
-const statusCache = new WeakMap<Listed["task"], Record<Task["status"], Task[]>>();
+const statusCache = new WeakMap<Records["task"], Record<Task["status"], Task[]>>();
 
-function tasksByStatus({ task: tasks }: Listed): Record<Task["status"], Task[]> {
+function tasksByStatus({ task: tasks }: Records): Record<Task["status"], Task[]> {
   let groups = statusCache.get(tasks);
   if (!groups) {
     groups = { open: [], done: [], archived: [] };
@@ -27,7 +25,7 @@ function tasksByStatus({ task: tasks }: Listed): Record<Task["status"], Task[]> 
   return groups;
 }
 
-function inPlanOrder(records: Listed, tasks: Task[]): TaskEntry[] {
+function inPlanOrder(records: Records, tasks: Task[]): TaskEntry[] {
   const waiting = new Map(tasks.map((task) => [task.id, task]));
   const planned: TaskEntry[] = [];
   for (const next of records.plan.blocks) {
@@ -45,8 +43,7 @@ function latestFirst(tasks: Task[]): TaskEntry[] {
   return entries.sort((a, b) => compareText(settledAt(b), settledAt(a)));
 }
 
-/** Open tasks in the order of the plan, or settled ones latest first. A repeat appears once. */
-export function listTasks(records: Listed, filter: TaskFilter): TaskEntry[] {
+function buildList(records: Records, filter: TaskFilter): TaskEntry[] {
   const groups = tasksByStatus(records);
   const entries =
     filter === "done" || filter === "archived"
@@ -63,6 +60,20 @@ export function listTasks(records: Listed, filter: TaskFilter): TaskEntry[] {
   });
 }
 
-export function hasArchivedTasks(records: Listed): boolean {
+const listCache = new WeakMap<Records, Partial<Record<TaskFilter, TaskEntry[]>>>();
+
+/** Open tasks in the order of the plan, or settled ones latest first. A repeat appears once. */
+export function listTasks(records: Records, filter: TaskFilter): readonly TaskEntry[] {
+  const lists = listCache.get(records) ?? {};
+  listCache.set(records, lists);
+  return (lists[filter] ??= buildList(records, filter));
+}
+
+/** The tasks that still exist, of those with these ids. */
+export function tasksAmong(records: Records, ids: readonly string[]): Task[] {
+  return ids.flatMap((id) => records.task.get(id) ?? []).filter((task) => !task.deleted);
+}
+
+export function hasArchivedTasks(records: Records): boolean {
   return tasksByStatus(records).archived.length > 0;
 }

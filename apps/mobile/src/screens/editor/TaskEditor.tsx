@@ -1,0 +1,110 @@
+import type { Task, TaskDraft } from "@hourfern/core/records";
+import { changedFields } from "@hourfern/core/task-editing";
+import { router } from "expo-router";
+import { useRef, type ReactNode } from "react";
+import { View, type TextInput } from "react-native";
+
+import { Button } from "@/components/Button";
+import { DeleteTaskButton } from "@/components/DeleteTaskButton";
+import { FieldError } from "@/components/FieldError";
+import { ModalScreen } from "@/components/ModalScreen";
+import { Notice } from "@/components/Notice";
+import { ScopeSheet } from "@/components/ScopeSheet";
+import { closeTaskPanel, goBack } from "@/lib/navigation";
+import { useDiscardGuard } from "@/lib/use-discard-guard";
+import { handOverList } from "@/screens/brain-dump/hand-over";
+
+import { PlanningRows } from "./PlanningRows";
+import { PlanPreview } from "./PlanPreview";
+import { useSaving } from "./use-saving";
+import { useTaskForm } from "./use-task-form";
+import { WeightFields } from "./WeightFields";
+import { WordFields } from "./WordFields";
+
+interface Props {
+  /** Null for a new task. */
+  task: Task | null;
+  initial: TaskDraft;
+  /** "deadline" or "duration" opens the editor on that field. */
+  opensOn?: string;
+}
+
+const close = (): void => goBack("/");
+
+/** The details of a deleted task, behind the editor, close with it. */
+function closeWithDetails(): void {
+  closeTaskPanel();
+  router.dismissAll();
+}
+
+export function TaskEditor({ task, initial, opensOn }: Props): ReactNode {
+  const titleRef = useRef<TextInput>(null);
+  const form = useTaskForm(initial, !task);
+  const leave = useDiscardGuard(form.isDirty);
+  const saving = useSaving(form, { task, initial }, () => leave(close));
+  const addMany = (lines: string): void => {
+    handOverList(`${lines}\n${form.draft.notes}`.trim());
+    leave(() => router.replace("/brain-dump"));
+  };
+
+  const added = form.isDirty ? null : saving.added;
+  const footer = (
+    <>
+      <FieldError message={saving.refusal} />
+      {added && (
+        <Notice
+          role="status"
+          icon="checkmark-circle-outline"
+          title={`Added “${added.title}”`}
+          message={added.outcome}
+        />
+      )}
+      {!added && (!task || task.status === "open") && (
+        <PlanPreview
+          taskId={task?.id}
+          fields={task ? changedFields(initial, form.draft) : form.draft}
+        />
+      )}
+      {!task && (
+        <View className="-mx-3.5 -mb-3 -mt-1 flex-row flex-wrap justify-between">
+          <Button variant="plain" label="Add many" onPress={() => addMany(form.line)} />
+          <Button
+            variant="plain"
+            label="Save and add another"
+            onPress={() => {
+              titleRef.current?.focus();
+              saving.saveAndContinue();
+            }}
+          />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <ModalScreen
+      title={task ? "Edit task" : "New task"}
+      onClose={close}
+      action={<Button pill label="Save" onPress={saving.save} />}
+      footer={footer}
+    >
+      <WordFields
+        form={form}
+        titleRef={titleRef}
+        isNew={!task}
+        onSubmit={saving.save}
+        onList={addMany}
+      />
+      <WeightFields form={form} opensDuration={opensOn === "duration"} onSubmit={saving.save} />
+      <PlanningRows task={task} form={form} opensDeadline={opensOn === "deadline"} />
+      {task && <DeleteTaskButton task={task} onDeleted={() => leave(closeWithDetails)} />}
+      {saving.scopeQuestion && (
+        <ScopeSheet
+          title="Change a repeating task"
+          message="Which ones should get this change?"
+          {...saving.scopeQuestion}
+        />
+      )}
+    </ModalScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { listTasks, searchTasks } from "@hourfern/core/task-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { LIST_PADDING } from "@/components/Screen";
+import { SectionHeading } from "@/components/SectionHeading";
+import { usePlanView } from "@/lib/use-plan-view";
+
+import type { ListChoice } from "./filters";
+import { NoTasks } from "./NoTasks";
+import { withHeadings, type ListItem } from "./sections";
+import { TaskRow } from "./TaskRow";
+
+function renderItem({ item }: { item: ListItem }): ReactElement {
+  if ("heading" in item)
+    return <SectionHeading title={item.heading} count={item.count} className="pb-1 pt-2" />;
+  return (
+    <View className="py-1">
+      <TaskRow task={item.task} start={item.next?.start} />
+    </View>
+  );
+}
+
+export function TaskList(choice: ListChoice): ReactNode {
+  const { filter, query } = choice;
+  const { records, outlook } = usePlanView();
+  const listed = listTasks(records, filter);
+  const found = searchTasks(listed, query);
+  const isSettled = filter === "done" || filter === "archived";
+
+  const list = useRef<FlashListRef<ListItem>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter, query]);
+
+  return (
+    <FlashList
+      ref={list}
+      data={isSettled ? found : withHeadings(found, outlook.today)}
+      renderItem={renderItem}
+      keyExtractor={(item) => ("heading" in item ? item.heading : item.task.id)}
+      getItemType={(item) => ("heading" in item ? "heading" : "task")}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={LIST_PADDING}
+      ListEmptyComponent={<NoTasks records={records} {...choice} />}
+    />
+  );
+}

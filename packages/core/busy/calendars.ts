@@ -19,7 +19,7 @@ export interface CalendarCopy {
   months: MonthPart[];
 }
 
-function monthsOf(records: Records, calendarId: string): BusyMonth[] {
+function monthsOf(records: Pick<Records, "busyMonth">, calendarId: string): BusyMonth[] {
   return live(records.busyMonth).filter((month) => month.calendarId === calendarId);
 }
 
@@ -72,4 +72,11 @@ export function withoutTitles(records: Records, calendarId: string): Change[] {
     kind: "busyMonth",
     record: { ...month, events: month.events.map((event) => ({ ...event, title: "" })) },
   }));
+}
+
+export function busyCountOf(months: Records["busyMonth"], calendarId: string): number {
+  return monthsOf({ busyMonth: months }, calendarId).reduce(
+    (sum, { events }) => sum + events.length,
+    0,
+  );
 }

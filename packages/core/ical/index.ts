@@ -3,5 +3,14 @@ export * from "./import-calendar";
 export * from "./read-calendar";
 export * from "./revisions";
 export * from "./scan";
-export { dateOf, epochOf, parseLength, parseTime, roughMs, timesOf, type IcalTime } from "./times";
-export { zonesOf, type Zones } from "./zones";
+export {
+  dateOf,
+  dayMeant,
+  epochOf,
+  parseLength,
+  parseTime,
+  roughMs,
+  timesOf,
+  type IcalTime,
+} from "./times";
+export { UTC, zonesOf, type Zones } from "./zones";

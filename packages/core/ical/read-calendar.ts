@@ -1,14 +1,13 @@
 import { splitByMonth, type CalendarCopy } from "../busy";
 import { InputError, MAX_SAMPLE_UIDS, MAX_TITLE_LENGTH } from "../records";
 import { stage, type Steps } from "../steps";
-import { asTitle, checkFileText, MEGABYTE, type TextFile } from "../text";
+import { asTitle, checkFileText, MAX_CALENDAR_BYTES, type TextFile } from "../text";
 import { addDays, dateAt, epochAt } from "../time";
 import { busyInFile } from "./busy-in-file";
 import { quotedTitle, textOf, type Entry } from "./entry";
 import { isIcal, scanIcal } from "./scan";
 import { zonesOf } from "./zones";
 
-export const MAX_CALENDAR_BYTES = 20 * MEGABYTE;
 const DAYS_AHEAD = 365;
 
 export interface CalendarReading extends CalendarCopy {

@@ -1,6 +1,6 @@
 import ICAL from "ical.js";
 
-import { DAY_MS, MINUTE_MS, toInstant, type IsoDate } from "../time";
+import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant, type IsoDate } from "../time";
 import { propertiesOf, type Entry } from "./entry";
 import { UTC, type Wall, type Zone, type Zones } from "./zones";
 
@@ -27,10 +27,12 @@ export function dateOf({ wall }: IcalTime): IsoDate {
   return toInstant(wall).slice(0, 10);
 }
 
+const EASTMOST_OFFSET_MS = 13 * HOUR_MS;
+
 /** The whole day that a time stands for. Exchange gives its midnight, which in UTC may be on the eve. */
 export function dayMeant(time: IcalTime): IsoDate {
   const isMidnightSomewhere = time.zone === UTC && time.wall % (15 * MINUTE_MS) === 0;
-  return dateOf(isMidnightSomewhere ? { ...time, wall: time.wall + DAY_MS / 2 - 1 } : time);
+  return dateOf(isMidnightSomewhere ? { ...time, wall: time.wall + EASTMOST_OFFSET_MS } : time);
 }
 
 export function epochOf({ wall, zone }: IcalTime, floatingZone: Zone): number {

@@ -23,7 +23,11 @@ export const appointmentDraftSchema = z
     end: wallTimeField("End"),
     repeat: repeatRuleSchema.nullable(),
   })
-  .refine(({ start, end }) => end > start, { path: ["end"], error: END_BEFORE_START });
+  .refine(({ start, end }) => end > start, { path: ["end"], error: END_BEFORE_START })
+  .refine(({ date, repeat }) => (repeat?.until ?? date) >= date, {
+    path: ["repeat", "until"],
+    error: "Repeat end must not be before the first date",
+  });
 export type AppointmentDraft = z.infer<typeof appointmentDraftSchema>;
 
 /** Busy time entered in the app. It stays in the zone in which it was entered. */

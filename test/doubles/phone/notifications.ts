@@ -18,6 +18,7 @@ interface NativeButton {
 type Permission = "granted" | "undetermined" | "denied";
 
 const TAP = "expo.modules.notifications.actions.DEFAULT";
+const IMPORTANCE_NONE = 2;
 
 function freshState() {
   return {
@@ -99,6 +100,8 @@ export const notifications = {
 
   pending: (): NativeRequest[] =>
     [...state.pending.values()].sort((a, b) => a.trigger.timestamp - b.trigger.timestamp),
+
+  switchOffChannel: (id: string) => void state.channels.set(id, { importance: IMPORTANCE_NONE }),
 
   deliverDue(now: number): void {
     for (const [id, request] of state.pending) {

@@ -14,19 +14,16 @@ import {
   type WidgetProps,
 } from "./parts";
 
-/** Under this height in dp, a title's second line would push the time out of the widget. */
-const TWO_LINES_FROM = 156;
-
 export function NextTaskWidget({
   colors,
   content,
-  height,
-}: WidgetProps & { height: number }): ReactElement {
+  compact,
+}: WidgetProps): ReactElement {
   const [task] = content.tasks;
   if (!task) {
     return (
       <WidgetCard colors={colors} label={ALL_CLEAR}>
-        <AllClear colors={colors} />
+        <AllClear colors={colors} compact={compact} />
       </WidgetCard>
     );
   }
@@ -37,12 +34,12 @@ export function NextTaskWidget({
       label={`${heading}: ${task.title}, ${task.timeRange}, ${task.context}`}
     >
       <FlexWidget
-        style={{ flex: 1, height: 0, width: "match_parent", paddingHorizontal: 10, paddingTop: 10 }}
+        style={{ flex: 1, height: 0, width: "match_parent", paddingHorizontal: 10, paddingTop: compact ? 4 : 10 }}
       >
-        <QuietText colors={colors} text={heading} />
+        {!compact && <QuietText colors={colors} text={heading} />}
         <TextWidget
           text={task.title}
-          maxLines={height < TWO_LINES_FROM ? 1 : 2}
+          maxLines={compact ? 1 : 2}
           truncate="END"
           style={{ marginVertical: 4, fontSize: 17, fontWeight: "700", color: colors.ink }}
         />

@@ -22,19 +22,20 @@ import {
 const ROW = { flexDirection: "row", alignItems: "center", width: "match_parent" } as const;
 const PLUS = "M12 4v16M4 12h16";
 
-function AddLink({ colors }: Themed): ReactElement {
+function AddLink({ colors, compact }: Omit<WidgetProps, "content">): ReactElement {
+  const size = compact ? 26 : 34;
   return (
     <FlexWidget
       {...linkTo("/editor")}
       accessibilityLabel="Add a task"
-      style={{ ...CENTRED, width: TOUCH_TARGET, height: TOUCH_TARGET, marginHorizontal: 5 }}
+      style={{ ...CENTRED, width: TOUCH_TARGET, height: compact ? size : TOUCH_TARGET, marginHorizontal: 5 }}
     >
       <FlexWidget
         style={{
           ...CENTRED,
-          width: 34,
-          height: 34,
-          borderRadius: 17,
+          width: size,
+          height: size,
+          borderRadius: size / 2,
           backgroundColor: colors.accent,
         }}
       >
@@ -64,7 +65,7 @@ function TaskLine({ colors, task }: Themed & { task: WidgetTask }): ReactElement
   );
 }
 
-export function TopTasksWidget({ colors, content }: WidgetProps): ReactElement {
+export function TopTasksWidget({ colors, content, compact }: WidgetProps): ReactElement {
   const { tasks, left, fromEarlier } = content;
   const heading = fromEarlier ? "Still open" : "Today";
   const spoken = tasks
@@ -80,13 +81,13 @@ export function TopTasksWidget({ colors, content }: WidgetProps): ReactElement {
           />
         </FlexWidget>
         {left > 0 && <QuietText colors={colors} text={`${left} left`} />}
-        <AddLink colors={colors} />
+        <AddLink colors={colors} compact={compact} />
       </FlexWidget>
       {tasks.map((task) => (
         <TaskLine key={task.block.blockId} colors={colors} task={task} />
       ))}
       {tasks.length === 0 ? (
-        <AllClear colors={colors} />
+        <AllClear colors={colors} compact={compact} />
       ) : (
         // Takes the room of the missing lines, so that one task is as high as one of three.
         <FlexWidget style={{ flex: TOP_TASKS - tasks.length, height: 0 }} />

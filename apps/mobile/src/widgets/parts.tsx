@@ -20,7 +20,11 @@ export interface Themed {
   colors: Palette;
 }
 
-export type WidgetProps = Themed & { content: WidgetContent };
+export interface WidgetProps extends Themed {
+  content: WidgetContent;
+  /** Too low for the full layout, as on a phone that is held sideways. */
+  compact: boolean;
+}
 
 export const TOUCH_TARGET = 44;
 
@@ -106,10 +110,11 @@ const SUN =
 
 export const ALL_CLEAR = "All clear";
 
-export function AllClear({ colors }: Themed): ReactElement {
+export function AllClear({ colors, compact }: Omit<WidgetProps, "content">): ReactElement {
+  const size = compact ? 24 : 34;
   return (
     <FlexWidget style={{ ...CENTRED, flex: 1, height: 0, width: "match_parent" }}>
-      <SvgWidget svg={lineIcon(SUN, colors.accent)} style={{ width: 34, height: 34 }} />
+      <SvgWidget svg={lineIcon(SUN, colors.accent)} style={{ width: size, height: size }} />
       <TextWidget
         text={ALL_CLEAR}
         style={{ marginTop: 8, fontSize: 16, fontWeight: "700", color: colors.ink }}

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import { APP, runExpo } from "./expo";
+import { APP, runExpo } from "./run-expo";
 
 /** Finding these shows that each platform got its own services, and that the maps were read. */
 const EXPECTED_SOURCES = {

@@ -1,7 +1,7 @@
 import { cpSync, symlinkSync } from "node:fs";
 import path from "node:path";
 
-import { APP, ROOT, runExpo } from "./expo";
+import { APP, ROOT, runExpo } from "./run-expo";
 
 const GENERATED = ["android", "ios", "dist", ".expo"].map((name) => path.join(APP, name));
 

@@ -1,4 +1,2 @@
-import type { Runtime } from "@/state/runtime";
-
-/** Nothing runs in a browser once its tabs are closed. */
-export const defineHeadlessTasks: (runtime: Runtime) => void = () => undefined;
+// All that a browser runs without a screen is the service worker.
+export { keepOfflineCopy as defineHeadlessTasks } from "../offline-copy";

@@ -3,11 +3,12 @@ import { MINUTE_MS } from "../time";
 import { missedDatesByTask } from "./history";
 import type { Layout } from "./layout";
 import type { Outlook, Unscheduled } from "./outlook";
-import { isOpen, type Job } from "./queue";
+import type { Job } from "./queue";
 import { TICK_GRACE_MS } from "./rollover";
 import { leastRoomMs } from "./room";
 import { nextUrgencyAt } from "./score";
 import { longestMs } from "./spans";
+import { isOpen } from "./transitions";
 
 function unscheduledIn(layout: Layout, queue: readonly Job[]): Unscheduled[] {
   const { hours } = layout.availability;

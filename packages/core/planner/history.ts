@@ -2,6 +2,7 @@ import type { PlanBlock, Records } from "../records";
 import { HOUR_MS, MINUTE_MS, toInstant, type IsoDate } from "../time";
 import type { HorizonDay } from "./horizon";
 import { spanOf, totalMs } from "./spans";
+import { isOpen } from "./transitions";
 
 const NOT_NOW_PAUSE_MS = HOUR_MS;
 
@@ -24,8 +25,12 @@ export function doneBlocksOf(records: Records, taskId: string): PlanBlock[] {
 
 export function progressByTask(records: Records): Map<string, Progress> {
   const byTask = new Map<string, Progress>();
+  if (records.planBlock.size === 0) return byTask;
+  const openIds = new Set<string>();
+  for (const task of records.task.values()) if (isOpen(task)) openIds.add(task.id);
+
   for (const block of records.planBlock.values()) {
-    if (block.deleted || records.task.get(block.taskId)?.status !== "open") continue;
+    if (block.deleted || !openIds.has(block.taskId)) continue;
     const progress = byTask.get(block.taskId) ?? { doneMin: 0, pausedUntil: 0 };
     byTask.set(block.taskId, progress);
     if (block.state === "done") progress.doneMin += minutesIn([block]);

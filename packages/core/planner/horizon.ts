@@ -59,6 +59,14 @@ export function horizonOf(records: Records, { now, holidays }: Moment): Horizon 
   const { timeZone, skipHolidays } = records.settings;
   const windows = live(records.timeWindow).sort(newestFirst);
   const blockedDates = live(records.blockedDate);
+  const firstDate = dateAt(now, timeZone);
+  const lastDate = addDays(firstDate, HORIZON_DAYS - 1);
+  const whole = {
+    start: epochAt(firstDate, "00:00", timeZone),
+    end: epochAt(lastDate, "24:00", timeZone),
+  };
+  // Zone conversions are slow, and needed only where the clock changes.
+  const clockChanges = whole.end - whole.start !== HORIZON_DAYS * DAY_MS;
 
   const dayOffOn = (date: IsoDate): HorizonDay["dayOff"] => {
     const holiday = skipHolidays ? holidays.get(date) : undefined;
@@ -67,7 +75,7 @@ export function horizonOf(records: Records, { now, holidays }: Moment): Horizon 
     return blocked ? { reason: blocked.reason, label: blocked.label } : null;
   };
   const dayFrom = (date: IsoDate, start: number): HorizonDay => {
-    const end = epochAt(date, "24:00", timeZone);
+    const end = clockChanges ? epochAt(date, "24:00", timeZone) : start + DAY_MS;
     const dayOff = dayOffOn(date);
     const weekday = weekdayOf(date);
     const open = windows.filter(
@@ -76,13 +84,12 @@ export function horizonOf(records: Records, { now, holidays }: Moment): Horizon 
     return { date, start, end, dayOff, hours: hoursOn({ date, start, end }, open, timeZone) };
   };
 
-  const date = dateAt(now, timeZone);
-  const today = dayFrom(date, epochAt(date, "00:00", timeZone));
+  const today = dayFrom(firstDate, whole.start);
   const days = [today];
   let last = today;
   while (days.length < HORIZON_DAYS) {
     last = dayFrom(addDays(last.date, 1), last.end);
     days.push(last);
   }
-  return { start: today.start, end: last.end, today, lastDate: last.date, days };
+  return { start: whole.start, end: whole.end, today, lastDate, days };
 }

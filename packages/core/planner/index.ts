@@ -5,7 +5,7 @@ export { doneBlocksOf, minutesIn } from "./history";
 export { HORIZON_DAYS, type HorizonDay } from "./horizon";
 export * from "./outlook";
 export { Layout, type Slot } from "./layout";
-export { isOpen, type Job } from "./queue";
+export type { Job } from "./queue";
 export { replan, tryEdit } from "./replan";
 export { plannedBlocks } from "./rollover";
 export { leastRoomMs, partMs, Room } from "./room";
@@ -21,4 +21,4 @@ export {
   without,
   type Span,
 } from "./spans";
-export { finished, intoHistory } from "./transitions";
+export { finished, intoHistory, isOpen } from "./transitions";

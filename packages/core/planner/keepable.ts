@@ -1,5 +1,6 @@
 import type { Layout } from "./layout";
 import { withAwaited, type Job } from "./queue";
+import { Slack } from "./slack";
 
 const REPAIRS = 4;
 
@@ -38,7 +39,14 @@ export function keepableOrder(
   kept: readonly Job[],
   late: readonly Job[],
 ): readonly Job[] {
+  const slack = new Slack(held, [...kept, ...late]);
+  for (const job of kept) slack.promise(job);
   let order = kept;
-  for (const job of late) order = orderKeepingAll(held, [...order, job]) ?? order;
+  for (const job of late) {
+    const withJob = slack.allows(job) && orderKeepingAll(held, [...order, job]);
+    if (!withJob) continue;
+    order = withJob;
+    slack.promise(job);
+  }
   return order;
 }

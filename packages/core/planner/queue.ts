@@ -4,6 +4,7 @@ import { compare } from "./compare";
 import type { Progress } from "./history";
 import { deadlineOf, scoreParts } from "./score";
 import { roundUpToStep } from "./spans";
+import { isOpen } from "./transitions";
 
 /** An open task as the planner works with it. Times are in epoch milliseconds. */
 export interface Job {
@@ -22,10 +23,6 @@ export interface Job {
 }
 
 const NO_JOBS: readonly Job[] = [];
-
-export function isOpen(task: Task): boolean {
-  return task.status === "open" && !task.deleted;
-}
 
 function jobOf(task: Task, progress: Progress | undefined, now: number): Job {
   const deadline = deadlineOf(task);
@@ -80,14 +77,18 @@ export function queueOf(
   progress: ReadonlyMap<string, Progress>,
   now: number,
 ): Job[] {
-  const jobs: Job[] = [];
+  // Scores are small whole numbers, so only the tasks that share one need to be compared.
+  const byPoints: (Job[] | undefined)[] = [];
   let anyWaits = false;
   for (const task of records.task.values()) {
     if (!isOpen(task)) continue;
-    jobs.push(jobOf(task, progress.get(task.id), now));
+    const job = jobOf(task, progress.get(task.id), now);
+    (byPoints[job.score] ??= []).push(job);
     anyWaits ||= task.afterTaskIds.length > 0;
   }
-  jobs.sort(byScore);
+  const jobs = NO_JOBS.concat(
+    ...Array.from(byPoints, (tied) => tied?.sort(byScore) ?? []).reverse(),
+  );
   const queue = anyWaits ? withAwaitedFirst(jobs) : jobs;
   queue.forEach((job, rank) => (job.rank = rank));
   return queue;

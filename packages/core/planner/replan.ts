@@ -31,7 +31,7 @@ function stamped(records: Records, changes: readonly Change[], moment: Moment): 
 function usedUp(records: Records, progress: ReadonlyMap<string, Progress>, now: number): Change[] {
   return [...progress].flatMap(([taskId, { doneMin }]) => {
     const task = records.task.get(taskId);
-    return task && !task.deleted && doneMin >= task.durationMin ? finished(task, now) : [];
+    return task && doneMin >= task.durationMin ? finished(task, now) : [];
   });
 }
 

@@ -3,8 +3,9 @@ import { MINUTE_MS, toInstant } from "../time";
 import { heldLayout } from "./arrange";
 import type { Availability } from "./availability";
 import { Layout } from "./layout";
-import { isOpen, type Job } from "./queue";
+import type { Job } from "./queue";
 import { scoreParts } from "./score";
+import { isOpen } from "./transitions";
 
 /** How long an unticked block waits for its tick when its task's deadline cannot wait a day. */
 export const TICK_GRACE_MS = 30 * MINUTE_MS;

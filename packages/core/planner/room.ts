@@ -54,12 +54,21 @@ export class Room {
   /** Takes a block's time, and the break on both sides of it in either context. */
   take(context: Context, block: Span): void {
     const taken = padded(block, this.breakMs);
-    cutOut(this.open.work, taken);
-    cutOut(this.open.private, taken);
+    cutOut(this.open[context], taken);
+    if (this.breakMs > 0) cutOut(this.open[context === "work" ? "private" : "work"], taken);
     if (context === "work" && this.workAllowanceMs && block.start >= this.horizon.start) {
       const leftMs = this.allowanceMs(context, block.start) - (block.end - block.start);
       this.workAllowanceMs[this.dayIndexAt(block.start)] = leftMs;
     }
+  }
+
+  /** No set of blocks that end by `until` is longer than this, each counted with one break. */
+  capacityMs(context: Context, until: number): number {
+    let capacityMs = 0;
+    for (const { start, end } of this.open[context]) {
+      if (start < until) capacityMs += Math.min(end, until) - start + this.breakMs;
+    }
+    return capacityMs;
   }
 
   /** What the daily limit leaves for a block that starts at `start`. */

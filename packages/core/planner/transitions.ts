@@ -1,6 +1,10 @@
 import type { Change, PlanBlock, Task } from "../records";
 import { toInstant } from "../time";
 
+export function isOpen(task: Task): boolean {
+  return task.status === "open" && !task.deleted;
+}
+
 export function finished(task: Task, now: number): Change {
   return { kind: "task", record: { ...task, status: "done", completedAt: toInstant(now) } };
 }

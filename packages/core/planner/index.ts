@@ -6,7 +6,7 @@ export { HORIZON_DAYS, type HorizonDay } from "./horizon";
 export * from "./outlook";
 export { Layout, type Slot } from "./layout";
 export type { Job } from "./queue";
-export { replan, tryEdit } from "./replan";
+export { replan, tryEdit, withEdit } from "./replan";
 export { plannedBlocks } from "./rollover";
 export { leastRoomMs, partMs, Room } from "./room";
 export { scoreParts, type ScoreParts } from "./score";

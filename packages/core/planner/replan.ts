@@ -75,7 +75,12 @@ export function replan(given: Records, moment: Moment): Replanned {
   };
 }
 
+/** The records with an edit stamped and put in, and not yet replanned. */
+export function withEdit(records: Records, edit: Edit, context: EditContext): Records {
+  return withChanges(records, stamped(records, edit(records, context), context));
+}
+
 /** What the plan would be after an edit. It throws what the edit throws. */
 export function tryEdit(records: Records, edit: Edit, context: EditContext): Replanned {
-  return replan(withChanges(records, stamped(records, edit(records, context), context)), context);
+  return replan(withEdit(records, edit, context), context);
 }

@@ -1,4 +1,4 @@
-export type DateOrder = "dmy" | "mdy" | "ymd";
+import type { DateOrder } from "../date-order";
 
 export interface CaptureContext {
   now: number;

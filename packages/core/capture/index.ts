@@ -1,4 +1,5 @@
-export type { CaptureContext, DateOrder } from "./context";
+export type { DateOrder } from "../date-order";
+export type { CaptureContext } from "./context";
 export { readDate } from "./dates";
 export { draftOfLine, fitTitle } from "./drafts";
 export { fitDuration, readDuration } from "./duration";

@@ -1,4 +1,7 @@
-const hex = (lane: number): string => (lane >>> 0).toString(16).padStart(8, "0");
+const BYTES = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, "0"));
+
+/** The low 16 bits as four digits. */
+const hex = (bits: number): string => `${BYTES[(bits >>> 8) & 0xff]}${BYTES[bits & 0xff]}`;
 
 function mix(lane: number, other: number): number {
   const once = Math.imul(lane ^ (other >>> 15), 0x85ebca6b);
@@ -25,7 +28,7 @@ export function derivedId(name: string): string {
   b = mix(b, a);
   c = mix(c, b);
   d = mix(d, c);
-  const middle = hex((b & 0xffff0fff) | 0x8000);
-  const variant = hex((c & 0x3fffffff) | 0x80000000);
-  return `${hex(a)}-${middle.slice(0, 4)}-${middle.slice(4)}-${variant.slice(0, 4)}-${variant.slice(4)}${hex(d)}`;
+  const version = hex((b & 0x0fff) | 0x8000);
+  const variant = hex(((c >>> 16) & 0x3fff) | 0x8000);
+  return `${hex(a >>> 16)}${hex(a)}-${hex(b >>> 16)}-${version}-${variant}-${hex(c)}${hex(d >>> 16)}${hex(d)}`;
 }

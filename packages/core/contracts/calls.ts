@@ -23,8 +23,10 @@ export interface Call {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
-  /** The JSON answer. A call that has none answers 204, unless it streams. */
+  /** The JSON answer. */
   answer?: z.ZodType;
+  /** The type of an answer that is not JSON. A call that has neither answers 204. */
+  mediaType?: string;
 }
 
 /** The calls that the app makes. All but the first three need the bearer token. */
@@ -35,7 +37,7 @@ export const CALLS = {
   signOut: { method: "POST", path: "/auth/sign-out" },
   push: { method: "POST", path: "/sync", body: pushSchema, answer: pushAnswerSchema },
   pull: { method: "GET", path: "/sync", query: pullQuerySchema, answer: pullAnswerSchema },
-  watch: { method: "GET", path: "/sync/events" },
+  watch: { method: "GET", path: "/sync/events", mediaType: "text/event-stream" },
   readAccount: { method: "GET", path: "/account", answer: accountInfoSchema },
   deleteAccount: { method: "DELETE", path: "/account" },
   setPassword: { method: "PUT", path: "/account/password", body: newPasswordSchema },

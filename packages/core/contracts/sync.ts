@@ -8,7 +8,7 @@ export const MAX_PUSH_OPS = 500;
 export const MAX_PUSH_BYTES = 8 * MEGABYTE;
 export const MAX_RECORD_BYTES = 2 * MEGABYTE;
 
-/** The event stream's only event. It means "pull now". */
+/** The event stream's only event. Pull, unless its data is the `pulledAt` that you have. */
 export const CHANGE_EVENT = "change";
 /** A stream carries a comment this often, so a longer silence means that it is dead. */
 export const HEARTBEAT_MS = 25_000;
@@ -53,14 +53,16 @@ export const pushAnswerSchema = z.object({
   refused: z.array(refusedOpSchema),
   winners: z
     .array(wireChangeSchema)
-    .describe("The stored version of each record whose write lost or was stamped anew."),
+    .describe("The stored version of each record whose write lost."),
   serverTime: z.iso.datetime(),
 });
 export type PushAnswer = z.infer<typeof pushAnswerSchema>;
 
+const SINCE_FORM = "since must be the pulledAt of an earlier answer";
+
 export const pullQuerySchema = z.object({
-  since: z.iso
-    .datetime({ offset: true, error: "since must be the pulledAt of an earlier answer" })
+  since: z
+    .union([z.iso.datetime({ offset: true, error: SINCE_FORM }), z.literal("")], SINCE_FORM)
     .optional(),
 });
 

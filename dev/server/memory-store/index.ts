@@ -1,0 +1,34 @@
+import type { SignalBus, SignalListener, Store } from "@hourfern/api/store";
+
+import { memoryAccounts, memorySessions } from "./accounts";
+import { memoryRecords } from "./records";
+import { memoryCodes, memoryCounters } from "./sign-in";
+import { emptyTables } from "./tables";
+
+function memorySignals(): SignalBus {
+  const listeners = new Set<SignalListener>();
+  return {
+    publish(signal) {
+      for (const listener of listeners) listener.onSignal(signal);
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+/** Stands in for PostgreSQL behind the same routes. It forgets everything when the process ends. */
+export function createMemoryStore(): Store {
+  const tables = emptyTables();
+  return {
+    accounts: memoryAccounts(tables),
+    sessions: memorySessions(tables),
+    codes: memoryCodes(tables),
+    counters: memoryCounters(tables),
+    records: memoryRecords(tables),
+    signals: memorySignals(),
+    ping: () => Promise.resolve(),
+    close: () => Promise.resolve(),
+  };
+}

@@ -1,0 +1,46 @@
+import type { CodeStore, CounterStore } from "@hourfern/api/store";
+
+import { removeWhere, type Tables } from "./tables";
+
+export function memoryCodes({ codes }: Tables): CodeStore {
+  return {
+    async put(code) {
+      codes.set(code.email, code);
+    },
+    async spendTry(email, now) {
+      const code = codes.get(email);
+      if (!code || code.triesLeft === 0 || code.expiresAt <= now) return undefined;
+      code.triesLeft--;
+      return code.codeHash;
+    },
+    redeem: async (email, codeHash) => codes.get(email)?.codeHash === codeHash && codes.delete(email),
+    async removeExpired(now) {
+      removeWhere(codes, ({ expiresAt }) => expiresAt <= now);
+    },
+  };
+}
+
+export function memoryCounters({ counters }: Tables): CounterStore {
+  return {
+    async take({ key, max, windowMs }, now) {
+      const counter = counters.get(key);
+      if (!counter || counter.expiresAt <= now || counter.count === 0) {
+        counters.set(key, { count: 1, expiresAt: now + windowMs });
+        return 0;
+      }
+      if (counter.count >= max) return counter.expiresAt - now;
+      counter.count++;
+      return 0;
+    },
+    async giveBack(key) {
+      const counter = counters.get(key);
+      if (counter?.count) counter.count--;
+    },
+    async reset(keys) {
+      for (const key of keys) counters.delete(key);
+    },
+    async removeExpired(now) {
+      removeWhere(counters, ({ expiresAt }) => expiresAt <= now);
+    },
+  };
+}

@@ -1,7 +1,9 @@
+export { touchedFollowing } from "./cut";
 export { describeRepeat } from "./describe";
 export { dueInstances, withPlannedInstances } from "./due-instances";
-export { editFollowing, fieldsForLater, stopRepeating, touchedFollowing } from "./following";
+export { editFollowing, fieldsForLater } from "./edit-following";
 export { repeatOf } from "./instances";
 export { occurrenceDates } from "./occurrences";
 export { startDateOf } from "./patterns";
 export { startSeries } from "./start-series";
+export { stopRepeating } from "./stop-repeating";

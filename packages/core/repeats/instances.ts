@@ -16,14 +16,16 @@ export function isInstance(task: Task): task is Instance {
   return task.seriesId !== null && task.occurrenceDate !== null;
 }
 
-/** A task whose series was deleted is a plain task again. */
-export function seriesOf(records: Pick<Records, "series">, task: Task): Series | null {
-  const series = isInstance(task) ? records.series.get(task.seriesId) : undefined;
-  return series && !series.deleted ? series : null;
+/** A task whose series was deleted, or ended before it, is a plain task again. */
+export function seriesOf(records: Records, task: Task): Series | null {
+  if (!isInstance(task)) return null;
+  const series = records.series.get(task.seriesId);
+  if (!series || series.deleted) return null;
+  return task.occurrenceDate <= (series.rule.until ?? task.occurrenceDate) ? series : null;
 }
 
 /** The rule by which a task repeats, if it does. */
-export function repeatOf(records: Pick<Records, "series">, task: Task): RepeatRule | null {
+export function repeatOf(records: Records, task: Task): RepeatRule | null {
   const series = seriesOf(records, task);
   return series && isInstance(task) ? patternOn(series, task.occurrenceDate).rule : null;
 }

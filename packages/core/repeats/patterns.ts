@@ -54,6 +54,10 @@ export function timesOn(
   };
 }
 
+export function startTimeOf(notBefore: Instant | null, zone: string): Pattern["startTime"] {
+  return notBefore === null ? "00:00" : wallTimeAt(Date.parse(notBefore), zone);
+}
+
 /** A deadline as seen from an instance's date. One before that date keeps only its weekday. */
 export function dueFrom(date: IsoDate, deadline: Instant | null, zone: string): Pattern["due"] {
   if (deadline === null) return null;
@@ -90,7 +94,7 @@ export function patternFor(task: Model, rule: RepeatRule, today: IsoDate, zone: 
     rule,
     startDate,
     appliesFrom,
-    startTime: task.notBefore === null ? "00:00" : wallTimeAt(Date.parse(task.notBefore), zone),
+    startTime: startTimeOf(task.notBefore, zone),
     due: dueFrom(opening, task.deadline, zone),
   });
 }

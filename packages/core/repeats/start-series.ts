@@ -1,31 +1,31 @@
-import { UNSTAMPED, type Edit, type Pattern, type RepeatRule, type Task } from "../records";
-import { dateAt, type IsoDate } from "../time";
+import { UNSTAMPED, type Edit, type RepeatRule, type Task } from "../records";
+import { dateAt } from "../time";
 import { beginOf, patternFor, timesOn } from "./patterns";
-
-/** Puts `task` on the first date of its pattern. A task that was already overdue stays so. */
-export function asFirstInstance(task: Task, pattern: Pattern, today: IsoDate, zone: string): Task {
-  const occurrenceDate = beginOf(pattern);
-  const { notBefore, deadline } = timesOn(pattern, occurrenceDate, zone);
-  const keepsDeadline = occurrenceDate <= today;
-  return { ...task, occurrenceDate, notBefore, deadline: keepsDeadline ? task.deadline : deadline };
-}
 
 /** Makes a task, new or stored, the first instance of a repeat. It keeps its id and history. */
 export function startSeries(task: Task, rule: RepeatRule): Edit {
   return ({ settings: { timeZone } }, { now, newId }) => {
     const today = dateAt(now, timeZone);
     const pattern = patternFor(task, rule, today, timeZone);
-    const id = newId();
-    const { createdAt } = task;
+    const series = {
+      ...UNSTAMPED,
+      ...pattern,
+      id: newId(),
+      deleted: false,
+      earlier: [],
+      createdAt: task.createdAt,
+    };
+
+    const occurrenceDate = beginOf(pattern);
+    const times = timesOn(pattern, occurrenceDate, timeZone);
+    // A task that was already overdue stays so.
+    const deadline = occurrenceDate <= today ? task.deadline : times.deadline;
     return [
       {
         kind: "task",
-        record: { ...asFirstInstance(task, pattern, today, timeZone), seriesId: id },
+        record: { ...task, ...times, deadline, occurrenceDate, seriesId: series.id },
       },
-      {
-        kind: "series",
-        record: { ...UNSTAMPED, ...pattern, id, deleted: false, earlier: [], createdAt },
-      },
+      { kind: "series", record: series },
     ];
   };
 }

@@ -1,4 +1,5 @@
 import type { Context, PlanBlock, Records, Task } from "../records";
+import { repeatOf } from "../repeats";
 
 export type TaskFilter = "all" | Context | "done" | "archived";
 
@@ -53,10 +54,10 @@ function buildList(records: Records, filter: TaskFilter): TaskEntry[] {
           groups.open.filter((task) => filter === "all" || task.context === filter),
         );
 
-  const shown = new Set<string>();
-  return entries.filter(({ task: { seriesId } }) => {
-    if (seriesId === null || records.series.get(seriesId)?.deleted !== false) return true;
-    return !shown.has(seriesId) && shown.add(seriesId);
+  const shown = new Set<Task["seriesId"]>();
+  return entries.filter(({ task }) => {
+    if (!repeatOf(records, task)) return true;
+    return !shown.has(task.seriesId) && shown.add(task.seriesId);
   });
 }
 

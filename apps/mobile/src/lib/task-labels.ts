@@ -1,4 +1,4 @@
-import type { Priority, Task } from "@hourfern/core/records";
+import { PRIORITIES, type Priority, type Task } from "@hourfern/core/records";
 import {
   DATE_ONLY_DEADLINE,
   dateAt,
@@ -14,6 +14,12 @@ export const PRIORITY_LABELS: Record<Priority, string> = {
   medium: "Medium",
   high: "High",
 };
+
+export const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({
+  value,
+  label: PRIORITY_LABELS[value],
+}));
+export const IMPORTANCE_OPTIONS = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
 
 export function statusLabel({ status, lapsed, seriesId }: Task): string {
   if (status !== "archived") return status === "open" ? "Open" : "Done";

@@ -1,31 +1,11 @@
-import type { CapturedField } from "@hourfern/core/capture";
-import type { TaskDraft } from "@hourfern/core/records";
-import { describeRepeat } from "@hourfern/core/repeats";
-import { formatDuration } from "@hourfern/core/time";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Chip } from "@/components/Chip";
-import type { Format } from "@/lib/format";
-import { CONTEXT_LABELS } from "@/lib/labels";
-import { datedLabel, PRIORITY_LABELS } from "@/lib/task-labels";
+import { describeFields } from "@/lib/describe-draft";
 import { useFormat } from "@/lib/use-format";
 
 import type { TaskForm } from "./use-task-form";
-
-function meaningsOf(draft: TaskDraft, format: Format): Record<CapturedField, string | null> {
-  const { deadline, notBefore, repeat } = draft;
-  const casing = { inSentence: true };
-  return {
-    durationMin: formatDuration(draft.durationMin),
-    deadline: deadline && `Due ${datedLabel("deadline", deadline, format, casing)}`,
-    notBefore: notBefore && `From ${datedLabel("notBefore", notBefore, format, casing)}`,
-    priority: `${PRIORITY_LABELS[draft.priority]} priority`,
-    importance: `Importance ${draft.importance}`,
-    context: CONTEXT_LABELS[draft.context],
-    repeat: repeat && describeRepeat(repeat, format.date),
-  };
-}
 
 /** What quick add understood. A tap turns a chip back into plain words. */
 export function PhraseChips({
@@ -35,7 +15,7 @@ export function PhraseChips({
 }): ReactNode {
   const format = useFormat();
   if (phrases.length === 0) return null;
-  const meanings = meaningsOf(draft, format);
+  const meanings = describeFields(draft, format);
   return (
     <View role="group" aria-label="Understood" className="flex-row flex-wrap gap-x-1.5">
       {phrases.map((phrase) => {

@@ -1,16 +1,12 @@
-import { PRIORITIES } from "@hourfern/core/records";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { ChoiceChips } from "@/components/ChoiceChips";
 import { CONTEXT_OPTIONS } from "@/lib/labels";
-import { PRIORITY_LABELS } from "@/lib/task-labels";
+import { IMPORTANCE_OPTIONS, PRIORITY_OPTIONS } from "@/lib/task-labels";
 
 import { DurationField } from "./DurationField";
 import type { TaskForm } from "./use-task-form";
-
-const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
-const IMPORTANCE_OPTIONS = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
 
 interface Props {
   form: TaskForm;

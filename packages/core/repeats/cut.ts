@@ -1,0 +1,60 @@
+import {
+  isGenerated,
+  MAX_EARLIER_PATTERNS,
+  parseInput,
+  patternSchema,
+  type Change,
+  type Pattern,
+  type Records,
+  type Series,
+} from "../records";
+import type { IsoDate } from "../time";
+import { isInstance, isUnsettled, seriesOf, type Instance } from "./instances";
+
+/** An instance, seen as the point from which "this and all that follow" applies. */
+export interface Cut {
+  task: Instance;
+  series: Series;
+  /** The other instances that are neither done, skipped nor deleted. */
+  others: Instance[];
+}
+
+export function cutAt(records: Records, taskId: string): Cut | null {
+  const task = records.task.get(taskId);
+  const series = task && seriesOf(records, task);
+  if (!series || !isInstance(task)) return null;
+  const others = [...records.task.values()]
+    .filter(isInstance)
+    .filter((other) => other.seriesId === series.id && other !== task && isUnsettled(other));
+  return { task, series, others };
+}
+
+/** The later open instances that the user has touched, and that so outlive a change of rule. */
+export function touchedFollowing(records: Records, taskId: string): Instance[] {
+  const cut = cutAt(records, taskId);
+  if (!cut) return [];
+  return cut.others.filter(
+    (other) => other.occurrenceDate > cut.task.occurrenceDate && !isGenerated(other),
+  );
+}
+
+export function hasOpenPast({ task, others }: Cut, today: IsoDate): boolean {
+  const isEarlier = (other: Instance): boolean => other.occurrenceDate < task.occurrenceDate;
+  return task.occurrenceDate > today && others.some((other) => isEarlier(other) && !other.lapsed);
+}
+
+/** Missed instances would reopen once nothing covers them, so they are archived for good. */
+export function closePast({ others }: Cut): Change[] {
+  return others
+    .filter((other) => other.lapsed && !isGenerated(other))
+    .map((other) => ({ kind: "task", record: { ...other, lapsed: false } }));
+}
+
+/** The series with these patterns, oldest first, in place of its own. */
+export function withPatterns(series: Series, patterns: readonly Pattern[]): Change {
+  const earlier = patterns
+    .slice(-MAX_EARLIER_PATTERNS - 1)
+    .map((pattern) => parseInput(patternSchema, pattern));
+  const latest = earlier.pop();
+  return { kind: "series", record: { ...series, ...latest, earlier } };
+}

@@ -18,7 +18,7 @@ import { FINISHED, valueReader, type Found, type ReadContext, type TaskFile } fr
 const IN_HOURS = /hour|stunde|heure|hora|\b(h|hrs?|std)\b/i;
 
 /** Exports, ours among them, put an apostrophe before text that would pass for a formula. */
-const FORMULA_GUARD = /^'(?=\s*[=+\-@])/;
+const FORMULA_GUARD = /^'(?=\s*[=+\-@＝＋－＠\t])/;
 
 function taskOf(row: Row, { header }: Table, context: ReadContext): Found {
   const { columns, zone } = context;

@@ -1,5 +1,5 @@
-/** Ascending order that no locale affects, and in which two infinities are equal. */
-export function compare<T extends string | number>(a: T, b: T): number {
-  if (a === b) return 0;
-  return a < b ? -1 : 1;
+/** An order of texts that is the same in every locale. */
+export function compare(a: string, b: string): number {
+  if (a < b) return -1;
+  return a === b ? 0 : 1;
 }

@@ -1,13 +1,13 @@
 import { MINUTE_MS } from "../time";
 import type { Availability } from "./availability";
-import { Layout, type Hold } from "./layout";
+import { Layout, type Slot } from "./layout";
 import type { Job } from "./queue";
 import { overlaps, padded } from "./spans";
 
 const NEW_TASK_MS = 5 * MINUTE_MS;
 
-function isMovable({ held, end }: Hold, now: number): boolean {
-  return !held.pinned && end > now;
+function isMovable({ held, end }: Slot, now: number): boolean {
+  return !held?.pinned && end > now;
 }
 
 function isNew({ task }: Job, now: number): boolean {
@@ -16,7 +16,7 @@ function isNew({ task }: Job, now: number): boolean {
 }
 
 /** A hold that would start before the end of a task that it waits for. */
-function outOfOrder(holds: readonly Hold[], availability: Availability): Hold | undefined {
+function outOfOrder(holds: readonly Slot[], availability: Availability): Slot | undefined {
   const layout = Layout.around(holds, availability);
   return holds.find(
     (hold) =>
@@ -27,10 +27,10 @@ function outOfOrder(holds: readonly Hold[], availability: Availability): Hold | 
 
 /** A new task's hold whose slot a higher-scored task would take. */
 function outscored(
-  holds: readonly Hold[],
+  holds: readonly Slot[],
   queue: readonly Job[],
   availability: Availability,
-): Hold | undefined {
+): Slot | undefined {
   const { now, breakMs } = availability;
   const yielding = holds
     .filter((hold) => isMovable(hold, now) && isNew(hold.job, now))
@@ -39,16 +39,16 @@ function outscored(
     const isHigher = (job: Job): boolean => job.score > hold.job.score;
     const firm = holds.filter((other) => !yielding.includes(other) || isHigher(other.job));
     const { slots } = Layout.around(firm, availability).placeAll(queue.filter(isHigher));
-    return slots.some((slot) => !slot.held && overlaps(padded(slot, breakMs), hold));
+    return slots.slice(firm.length).some((slot) => overlaps(padded(slot, breakMs), hold));
   });
 }
 
 /** Ends the holds that have to give way to another task. Each that ends may unsettle the next. */
 export function afterGivingWay(
-  holds: readonly Hold[],
+  holds: readonly Slot[],
   queue: readonly Job[],
   availability: Availability,
-): readonly Hold[] {
+): readonly Slot[] {
   const ended = outOfOrder(holds, availability) ?? outscored(holds, queue, availability);
   if (!ended) return holds;
   const rest = holds.filter((hold) => hold !== ended);

@@ -1,12 +1,16 @@
 import type { PlanBlock } from "../records";
 import { MINUTE_MS, toInstant } from "../time";
 import type { Availability, Stretches } from "./availability";
-import { Layout, type Hold } from "./layout";
+import { Layout, type Slot } from "./layout";
 import type { Job } from "./queue";
 import { MIN_PART_MS } from "./room";
 import { byStart, covers, overlaps, padded, spanOf, totalMs } from "./spans";
 
 export const HOLD_AHEAD_MS = 30 * MINUTE_MS;
+
+interface Hold extends Slot {
+  held: PlanBlock;
+}
 
 /** A block that the user started may lie in a day that "Done for today" has closed. */
 function timeOpenTo({ held }: Hold, { open, unbooked }: Availability): Stretches {

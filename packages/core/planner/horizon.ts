@@ -6,6 +6,7 @@ import {
   epochAt,
   MINUTE_MS,
   minutesOf,
+  offsetAt,
   weekdayOf,
   type IsoDate,
   type WallTime,
@@ -59,14 +60,11 @@ export function horizonOf(records: Records, { now, holidays }: Moment): Horizon 
   const { timeZone, skipHolidays } = records.settings;
   const windows = live(records.timeWindow).sort(newestFirst);
   const blockedDates = live(records.blockedDate);
-  const firstDate = dateAt(now, timeZone);
-  const lastDate = addDays(firstDate, HORIZON_DAYS - 1);
-  const whole = {
-    start: epochAt(firstDate, "00:00", timeZone),
-    end: epochAt(lastDate, "24:00", timeZone),
-  };
-  // Zone conversions are slow, and needed only where the clock changes.
-  const clockChanges = whole.end - whole.start !== HORIZON_DAYS * DAY_MS;
+  // Zone conversions are slow, and needed only around a clock change.
+  const offsetMs = offsetAt(now - 2 * DAY_MS, timeZone);
+  const clockChanges = offsetMs !== offsetAt(now + (HORIZON_DAYS + 1) * DAY_MS, timeZone);
+  const midnightOf = (date: IsoDate): number =>
+    clockChanges ? epochAt(date, "00:00", timeZone) : Date.parse(date) - offsetMs;
 
   const dayOffOn = (date: IsoDate): HorizonDay["dayOff"] => {
     const holiday = skipHolidays ? holidays.get(date) : undefined;
@@ -84,12 +82,13 @@ export function horizonOf(records: Records, { now, holidays }: Moment): Horizon 
     return { date, start, end, dayOff, hours: hoursOn({ date, start, end }, open, timeZone) };
   };
 
-  const today = dayFrom(firstDate, whole.start);
+  const date = dateAt(now, timeZone);
+  const today = dayFrom(date, midnightOf(date));
   const days = [today];
   let last = today;
   while (days.length < HORIZON_DAYS) {
     last = dayFrom(addDays(last.date, 1), last.end);
     days.push(last);
   }
-  return { start: whole.start, end: whole.end, today, lastDate, days };
+  return { start: today.start, end: last.end, today, lastDate: last.date, days };
 }

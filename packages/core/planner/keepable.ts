@@ -9,7 +9,7 @@ export function placeWithAwaited(layout: Layout, job: Job): void {
   else layout.placeAll(withAwaited(job));
 }
 
-/** Earliest deadline first. Among equals, long pieces go first and splittable work fills the gaps. */
+/** Earliest deadline first. Among equals, long pieces lead and splittable work fills their gaps. */
 function byDeadline(a: Job, b: Job): number {
   return (
     a.deadline - b.deadline ||
@@ -19,21 +19,33 @@ function byDeadline(a: Job, b: Job): number {
   );
 }
 
-function orderKeepingAll(held: Layout, jobs: readonly Job[]): Job[] | null {
-  const order = [...jobs].sort(byDeadline);
-  for (let repair = 0; repair <= REPAIRS; repair++) {
-    const trial = held.copy();
-    const late = order.findIndex((job) => {
-      placeWithAwaited(trial, job);
-      return trial.isAtRisk(job);
-    });
-    if (late === -1) return order;
-    if (late === 0) break;
-    order.unshift(...order.splice(late, 1));
-  }
-  return null;
+function firstLate(held: Layout, order: readonly Job[]): Job | undefined {
+  const trial = held.copy();
+  return order.find((job) => {
+    placeWithAwaited(trial, job);
+    return trial.isAtRisk(job);
+  });
 }
 
+/** Deadline order can waste the ends of windows, so a task that is late in it gets first choice. */
+function repaired(held: Layout, order: readonly Job[], repairs = REPAIRS): readonly Job[] | null {
+  const late = firstLate(held, order);
+  if (!late) return order;
+  if (repairs === 0) return null;
+  return repaired(held, [late, ...order.filter((job) => job !== late)], repairs - 1);
+}
+
+function withJobAdded(held: Layout, order: readonly Job[], job: Job): readonly Job[] | null {
+  if (firstLate(held, [job])) return null;
+  return (
+    repaired(held, [...order, job].sort(byDeadline)) ?? repaired(held, [job, ...order], 1)
+  );
+}
+
+/**
+ * An order in which all of `kept` are on time, and with them each of `late` that can be added when
+ * its turn comes.
+ */
 export function keepableOrder(
   held: Layout,
   kept: readonly Job[],
@@ -43,9 +55,9 @@ export function keepableOrder(
   for (const job of kept) slack.promise(job);
   let order = kept;
   for (const job of late) {
-    const withJob = slack.allows(job) && orderKeepingAll(held, [...order, job]);
-    if (!withJob) continue;
-    order = withJob;
+    const longer = slack.allows(job) && withJobAdded(held, order, job);
+    if (!longer) continue;
+    order = longer;
     slack.promise(job);
   }
   return order;

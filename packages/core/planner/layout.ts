@@ -11,10 +11,6 @@ export interface Slot extends Span {
   held: PlanBlock | null;
 }
 
-export interface Hold extends Slot {
-  held: PlanBlock;
-}
-
 interface Share {
   placedMs: number;
   end: number;
@@ -30,7 +26,7 @@ export class Layout {
     private readonly shares: Map<Job, Share>,
   ) {}
 
-  static around(holds: readonly Hold[], availability: Availability): Layout {
+  static around(holds: readonly Slot[], availability: Availability): Layout {
     const layout = new Layout(availability, new Room(availability), [], new Map());
     for (const hold of holds) layout.give(hold);
     return layout;

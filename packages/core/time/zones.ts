@@ -1,14 +1,16 @@
 import { Temporal } from "temporal-polyfill";
 
-import { addDays, toInstant, toWallTime, type Instant, type IsoDate, type WallTime } from "./dates";
+import { addDays, toInstant, type Instant, type IsoDate, type WallTime } from "./dates";
 
-function zoned(epochMs: number, zone: string): Temporal.ZonedDateTime {
-  return Temporal.Instant.fromEpochMilliseconds(epochMs).toZonedDateTimeISO(zone);
+/** How far the zone's clocks are ahead of UTC. */
+export function offsetAt(epochMs: number, zone: string): number {
+  const zoned = Temporal.Instant.fromEpochMilliseconds(epochMs).toZonedDateTimeISO(zone);
+  return zoned.offsetNanoseconds / 1e6;
 }
 
 export function isTimeZone(zone: string): boolean {
   try {
-    zoned(0, zone);
+    offsetAt(0, zone);
     return true;
   } catch {
     return false;
@@ -16,12 +18,11 @@ export function isTimeZone(zone: string): boolean {
 }
 
 export function dateAt(epochMs: number, zone: string): IsoDate {
-  return zoned(epochMs, zone).toPlainDate().toString();
+  return toInstant(epochMs + offsetAt(epochMs, zone)).slice(0, 10);
 }
 
 export function wallTimeAt(epochMs: number, zone: string): WallTime {
-  const { hour, minute } = zoned(epochMs, zone);
-  return toWallTime(hour * 60 + minute);
+  return toInstant(epochMs + offsetAt(epochMs, zone)).slice(11, 16);
 }
 
 /** A skipped wall time moves forward by the gap, and a repeated one means its first occurrence. */

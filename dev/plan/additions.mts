@@ -1,4 +1,5 @@
 import { draftOfLine } from "@hourfern/core/capture";
+import { dateOrderOf } from "@hourfern/core/date-order";
 import { importCalendar, readCalendar } from "@hourfern/core/ical";
 import { importTasks, previewImport, readTaskFile, usualDefaults } from "@hourfern/core/imports";
 import { InputError, type Edit } from "@hourfern/core/records";
@@ -37,7 +38,7 @@ function fromTaskFile({ name, text }: TextFile, dateOrder: Additions["dateOrder"
 
 function fromLine(line: string, chosenOrder: Additions["dateOrder"]): Edit {
   return (records, context) => {
-    const dateOrder = chosenOrder ?? "mdy";
+    const dateOrder = chosenOrder ?? dateOrderOf();
     const zone = records.settings.timeZone;
     return addTasks([draftOfLine(line, { now: context.now, zone, dateOrder })])(records, context);
   };

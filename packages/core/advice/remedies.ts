@@ -1,4 +1,4 @@
-import { arrange, plannedBlocks, replan, tryEdit, type Outlook } from "../planner";
+import { arrange, plannedBlocks, replan, tryEdit, type Replanned } from "../planner";
 import type { EditContext, Moment, Records } from "../records";
 import { canStartNow } from "../tasks";
 import { CANDIDATES, CANDIDATES_WHEN_OVERDUE, type Remedy } from "./candidates";
@@ -6,10 +6,9 @@ import { jobIn } from "./decided";
 
 const MAX_REMEDIES = 3;
 
-function isInTrouble(outlook: Outlook, taskId: string): boolean {
-  const { layout } = outlook.decision;
-  const job = jobIn(outlook, taskId);
-  return job !== undefined && (layout.isAtRisk(job) || layout.restMs(job) > 0);
+function isInTrouble({ records, outlook }: Replanned, taskId: string): boolean {
+  const isUnscheduled = outlook.unscheduled.some((entry) => entry.taskId === taskId);
+  return isUnscheduled || records.task.get(taskId)?.atRisk === true;
 }
 
 /**
@@ -22,14 +21,15 @@ export function remediesFor(
   context: EditContext,
   limit = MAX_REMEDIES,
 ): Remedy[] {
-  const { records, outlook } = replan(given, context);
+  const current = replan(given, context);
+  const { records, outlook } = current;
   const job = jobIn(outlook, taskId);
-  if (!job || !isInTrouble(outlook, taskId)) return [];
+  if (!job || !isInTrouble(current, taskId)) return [];
 
   const canStart = canStartNow(job.task, outlook, context.now);
   const trouble = { job, layout: outlook.decision.layout, settings: records.settings, canStart };
   const works = ({ edit }: Remedy): boolean =>
-    !isInTrouble(tryEdit(records, edit, context).outlook, taskId);
+    !isInTrouble(tryEdit(records, edit, context), taskId);
   const remedies: Remedy[] = [];
   for (const variantsOf of job.deadline < context.now ? CANDIDATES_WHEN_OVERDUE : CANDIDATES) {
     const remedy = variantsOf(trouble).find(works);

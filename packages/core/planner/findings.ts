@@ -11,13 +11,14 @@ import { longestMs } from "./spans";
 import { isOpen } from "./transitions";
 
 function unscheduledIn(layout: Layout, queue: readonly Job[]): Unscheduled[] {
-  const { hours } = layout.availability;
+  const { hours, horizon } = layout.availability;
   const longest = { work: longestMs(hours.work), private: longestMs(hours.private) };
   const unscheduled: Unscheduled[] = [];
   for (const job of queue) {
     const restMs = layout.restMs(job);
-    if (restMs === 0) continue;
-    const { id, context, splittable } = job.task;
+    const { id, context, splittable, occurrenceDate } = job.task;
+    // A repeat's next instance may lie beyond the horizon. It is not due yet, so it lacks nothing.
+    if (restMs === 0 || (occurrenceDate !== null && occurrenceDate > horizon.lastDate)) continue;
     const hasWindow = leastRoomMs(job.workMs, splittable) <= longest[context];
     unscheduled.push({
       taskId: id,

@@ -1,6 +1,6 @@
 import type { Layout } from "./layout";
 import { withAwaited, type Job } from "./queue";
-import { Slack } from "./slack";
+import { slacksOf } from "./slack";
 
 const REPAIRS = 4;
 
@@ -37,9 +37,7 @@ function repaired(held: Layout, order: readonly Job[], repairs = REPAIRS): reado
 
 function withJobAdded(held: Layout, order: readonly Job[], job: Job): readonly Job[] | null {
   if (firstLate(held, [job])) return null;
-  return (
-    repaired(held, [...order, job].sort(byDeadline)) ?? repaired(held, [job, ...order], 1)
-  );
+  return repaired(held, [...order, job].sort(byDeadline)) ?? repaired(held, [job, ...order], 1);
 }
 
 /**
@@ -51,14 +49,14 @@ export function keepableOrder(
   kept: readonly Job[],
   late: readonly Job[],
 ): readonly Job[] {
-  const slack = new Slack(held, [...kept, ...late]);
-  for (const job of kept) slack.promise(job);
+  const slacks = slacksOf(held, [...kept, ...late]);
+  for (const job of kept) for (const slack of slacks) slack.promise(job);
   let order = kept;
   for (const job of late) {
-    const longer = slack.allows(job) && withJobAdded(held, order, job);
+    const longer = slacks.every((slack) => slack.allows(job)) && withJobAdded(held, order, job);
     if (!longer) continue;
     order = longer;
-    slack.promise(job);
+    for (const slack of slacks) slack.promise(job);
   }
   return order;
 }

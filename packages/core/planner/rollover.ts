@@ -1,4 +1,4 @@
-import type { PlanBlock, Records } from "../records";
+import { asEntered, type PlanBlock, type Records } from "../records";
 import { MINUTE_MS, toInstant } from "../time";
 import { heldLayout } from "./arrange";
 import type { Availability } from "./availability";
@@ -14,7 +14,9 @@ export const TICK_GRACE_MS = 30 * MINUTE_MS;
 export function plannedBlocks(records: Records): PlanBlock[] {
   return records.plan.blocks.filter(({ id, taskId }) => {
     const task = records.task.get(taskId);
-    return task && isOpen(task) && records.planBlock.get(id)?.deleted !== false;
+    if (!task || records.planBlock.get(id)?.deleted === false) return false;
+    // A repeat's instance lapses at midnight, before its block has become missed.
+    return isOpen(task.lapsed ? asEntered(task) : task);
   });
 }
 

@@ -2,9 +2,10 @@ import { randomUUID } from "node:crypto";
 
 import type { Account, AccountStore, SessionStore } from "@hourfern/api/store";
 
+import type { Immediate } from "./immediate";
 import { removeWhere, type Tables } from "./tables";
 
-export function memoryAccounts({ users, sessions, codes }: Tables): AccountStore {
+export function memoryAccounts({ users, sessions, codes }: Tables): Immediate<AccountStore> {
   const findBy = (field: keyof Account, value: string): Account | undefined =>
     [...users.values()].find(({ account }) => account[field] === value)?.account;
 
@@ -16,13 +17,13 @@ export function memoryAccounts({ users, sessions, codes }: Tables): AccountStore
   }
 
   return {
-    findBy: async (field, value) => findBy(field, value),
-    findOrCreate: async (email) => findBy("email", email) ?? create(email),
-    async update(id, fields) {
+    findBy: (field, value) => findBy(field, value),
+    findOrCreate: (email) => findBy("email", email) ?? create(email),
+    update(id, fields) {
       const user = users.get(id);
       if (user) user.account = { ...user.account, ...fields };
     },
-    async erase({ id, email }) {
+    erase({ id, email }) {
       users.delete(id);
       codes.delete(email);
       removeWhere(sessions, ({ userId }) => userId === id);
@@ -30,18 +31,18 @@ export function memoryAccounts({ users, sessions, codes }: Tables): AccountStore
   };
 }
 
-export function memorySessions({ users, sessions }: Tables): SessionStore {
+export function memorySessions({ users, sessions }: Tables): Immediate<SessionStore> {
   return {
-    async add(session) {
+    add(session) {
       if (users.has(session.userId)) sessions.set(session.tokenHash, session);
     },
-    find: async (tokenHash) => sessions.get(tokenHash),
-    ofUser: async (id) => [...sessions.values()].filter(({ userId }) => userId === id),
-    unusedSince: async (time) => [...sessions.values()].filter(({ lastUsedAt }) => lastUsedAt <= time),
-    async touch(id, now) {
+    find: (tokenHash) => sessions.get(tokenHash),
+    ofUser: (id) => [...sessions.values()].filter(({ userId }) => userId === id),
+    unusedSince: (time) => [...sessions.values()].filter(({ lastUsedAt }) => lastUsedAt <= time),
+    touch(id, now) {
       for (const session of sessions.values()) if (session.id === id) session.lastUsedAt = now;
     },
-    async remove(id) {
+    remove(id) {
       removeWhere(sessions, (session) => session.id === id);
     },
   };

@@ -1,6 +1,7 @@
 import type { SignalBus, SignalListener, Store } from "@hourfern/api/store";
 
 import { memoryAccounts, memorySessions } from "./accounts";
+import { withPromises } from "./immediate";
 import { memoryRecords } from "./records";
 import { memoryCodes, memoryCounters } from "./sign-in";
 import { emptyTables } from "./tables";
@@ -22,11 +23,11 @@ function memorySignals(): SignalBus {
 export function createMemoryStore(): Store {
   const tables = emptyTables();
   return {
-    accounts: memoryAccounts(tables),
-    sessions: memorySessions(tables),
-    codes: memoryCodes(tables),
-    counters: memoryCounters(tables),
-    records: memoryRecords(tables),
+    accounts: withPromises<Store["accounts"]>(memoryAccounts(tables)),
+    sessions: withPromises<Store["sessions"]>(memorySessions(tables)),
+    codes: withPromises<Store["codes"]>(memoryCodes(tables)),
+    counters: withPromises<Store["counters"]>(memoryCounters(tables)),
+    records: withPromises<Store["records"]>(memoryRecords(tables)),
     signals: memorySignals(),
     ping: () => Promise.resolve(),
     close: () => Promise.resolve(),

@@ -1,14 +1,15 @@
 import type { RecordStore, StoredRecord } from "@hourfern/api/store";
 
+import type { Immediate } from "./immediate";
 import type { Tables } from "./tables";
 
-export function memoryRecords({ users }: Tables): RecordStore {
+export function memoryRecords({ users }: Tables): Immediate<RecordStore> {
   const allOf = (userId: string): StoredRecord[] => [...(users.get(userId)?.rows.values() ?? [])];
   const read = (userId: string, keys: string[]): StoredRecord[] =>
     [...new Set(keys)].flatMap((key) => users.get(userId)?.rows.get(key) ?? []);
 
   return {
-    async update(userId, keys, decide) {
+    update(userId, keys, decide) {
       const user = users.get(userId);
       if (!user) return undefined;
       const decision = decide({ ledger: user.ledger, rows: read(userId, keys) });
@@ -19,7 +20,7 @@ export function memoryRecords({ users }: Tables): RecordStore {
       }
       return decision;
     },
-    async changedAfter(userId, since, size) {
+    changedAfter(userId, since, size) {
       const page: StoredRecord[] = [];
       let bytes = 0;
       for (const row of allOf(userId).filter(({ changedAt }) => changedAt > since)) {
@@ -29,8 +30,8 @@ export function memoryRecords({ users }: Tables): RecordStore {
       }
       return page;
     },
-    read: async (userId, keys) => read(userId, keys),
-    ofKind: async (userId, kind) => allOf(userId).filter(({ key }) => key.startsWith(`${kind}:`)),
-    ofSession: async ({ id, userId }) => allOf(userId).filter(({ sessionId }) => sessionId === id),
+    read: (userId, keys) => read(userId, keys),
+    ofKind: (userId, kind) => allOf(userId).filter(({ key }) => key.startsWith(`${kind}:`)),
+    ofSession: ({ id, userId }) => allOf(userId).filter(({ sessionId }) => sessionId === id),
   };
 }

@@ -1,28 +1,29 @@
 import type { CodeStore, CounterStore } from "@hourfern/api/store";
 
+import type { Immediate } from "./immediate";
 import { removeWhere, type Tables } from "./tables";
 
-export function memoryCodes({ codes }: Tables): CodeStore {
+export function memoryCodes({ codes }: Tables): Immediate<CodeStore> {
   return {
-    async put(code) {
+    put(code) {
       codes.set(code.email, code);
     },
-    async spendTry(email, now) {
+    spendTry(email, now) {
       const code = codes.get(email);
       if (!code || code.triesLeft === 0 || code.expiresAt <= now) return undefined;
       code.triesLeft--;
       return code.codeHash;
     },
-    redeem: async (email, codeHash) => codes.get(email)?.codeHash === codeHash && codes.delete(email),
-    async removeExpired(now) {
+    redeem: (email, codeHash) => codes.get(email)?.codeHash === codeHash && codes.delete(email),
+    removeExpired(now) {
       removeWhere(codes, ({ expiresAt }) => expiresAt <= now);
     },
   };
 }
 
-export function memoryCounters({ counters }: Tables): CounterStore {
+export function memoryCounters({ counters }: Tables): Immediate<CounterStore> {
   return {
-    async take({ key, max, windowMs }, now) {
+    take({ key, max, windowMs }, now) {
       const counter = counters.get(key);
       if (!counter || counter.expiresAt <= now || counter.count === 0) {
         counters.set(key, { count: 1, expiresAt: now + windowMs });
@@ -32,14 +33,14 @@ export function memoryCounters({ counters }: Tables): CounterStore {
       counter.count++;
       return 0;
     },
-    async giveBack(key) {
+    giveBack(key) {
       const counter = counters.get(key);
       if (counter?.count) counter.count--;
     },
-    async reset(keys) {
+    reset(keys) {
       for (const key of keys) counters.delete(key);
     },
-    async removeExpired(now) {
+    removeExpired(now) {
       removeWhere(counters, ({ expiresAt }) => expiresAt <= now);
     },
   };

@@ -31,7 +31,7 @@ export function readChange(op: unknown): Change {
 }
 
 /** Left to `readChange`, one at a time, so that a bad record never stops the others. */
-const wireChangeSchema = z.unknown().describe("A {kind, record} pair.");
+export const wireChangeSchema = z.unknown();
 
 export const pushSchema = z.object({
   ops: z

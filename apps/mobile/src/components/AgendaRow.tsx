@@ -11,7 +11,7 @@ import { Icon, type IconName } from "./Icon";
 
 function QuietLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
-    <View className="flex-row items-center gap-4 pl-[21px]">
+    <View className="flex-row items-center gap-4 pl-[20px]">
       <Icon name={icon} size={18} tone="quiet" />
       <AppText variant="label" tone="quiet" className="flex-1">
         {text}

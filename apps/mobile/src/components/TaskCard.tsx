@@ -5,6 +5,7 @@ import { View, type AccessibilityProps } from "react-native";
 import { useOpenTask, useSelectedTaskId } from "@/lib/navigation";
 
 import { AppText } from "./AppText";
+import { Card } from "./Card";
 import { useUnlessSwiping } from "./SwipeActions";
 import { Tappable } from "./Tappable";
 import { TickCircle } from "./TickCircle";
@@ -22,7 +23,7 @@ interface TaskCardProps extends Pick<
   children: ReactNode;
 }
 
-const STRIPES = { work: "bg-work", private: "bg-private" };
+const STRIPES = { work: "border-l-work", private: "border-l-private" };
 
 /** A task in a list: its context's stripe, a tick, and a body that opens the task. */
 export function TaskCard({
@@ -38,10 +39,11 @@ export function TaskCard({
   const selected = useSelectedTaskId() === task.id;
   const unlessSwiping = useUnlessSwiping();
   return (
-    <View
-      className={`min-h-[68px] flex-row items-center overflow-hidden rounded-lg border bg-card ${selected ? "border-accent" : "border-border"}`}
+    <Card
+      padded={false}
+      highlighted={selected}
+      className={`min-h-[68px] flex-row items-center border-l-4 ${STRIPES[task.context]}`}
     >
-      <View className={`w-[4px] self-stretch ${STRIPES[task.context]}`} />
       <TickCircle checked={checked} label={tickLabel} onPress={unlessSwiping(onTick)} />
       <Tappable
         {...accessibility}
@@ -58,6 +60,6 @@ export function TaskCard({
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">{children}</View>
       </Tappable>
       {trailing}
-    </View>
+    </Card>
   );
 }

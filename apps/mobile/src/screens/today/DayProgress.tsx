@@ -1,20 +1,20 @@
 import type { TodayAgenda } from "@hourfern/core/agenda";
 import { formatDuration } from "@hourfern/core/time";
-import type { ReactElement } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
 import { ProgressBar } from "@/components/ProgressBar";
 
-export function DayProgress({
-  agenda: { done, open, day },
-}: {
-  agenda: TodayAgenda;
-}): ReactElement {
+export function DayProgress({ agenda: { done, open, day } }: { agenda: TodayAgenda }): ReactNode {
   const total = done.length + open.length;
+  if (total === 0 && day.load.freeMin === 0) return null;
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2.5">
-      {total > 0 && (
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      {total === 0 ? (
+        <Icon name="leaf-outline" size={16} />
+      ) : (
         <>
           <AppText variant="label" weight="bold" tone="accent">
             {`${done.length} of ${total} done`}

@@ -12,6 +12,7 @@ import { Card } from "@/components/Card";
 import { useUnlessSwiping } from "@/components/SwipeActions";
 import { Tappable } from "@/components/Tappable";
 import { useOpenTask } from "@/lib/navigation";
+import { datedLabel } from "@/lib/task-labels";
 import { useFormat } from "@/lib/use-format";
 import { useTaskActions } from "@/state/task-actions";
 
@@ -53,7 +54,7 @@ function NowSummary({
         <BlockBadges entry={entry} />
         {task.deadline && (
           <AppText variant="label" tone="quiet" className="max-w-full">
-            {`Due ${format.dayTime(task.deadline, { inSentence: true })}`}
+            {`Due ${datedLabel("deadline", task.deadline, format, { inSentence: true })}`}
           </AppText>
         )}
       </View>

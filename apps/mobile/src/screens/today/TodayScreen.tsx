@@ -6,6 +6,7 @@ import { LayoutAnimationConfig } from "react-native-reanimated";
 import { AddButton } from "@/components/AddButton";
 import { IconButton } from "@/components/IconButton";
 import { OfflineBanner } from "@/components/OfflineBanner";
+import { ReminderOffer } from "@/components/ReminderOffer";
 import { Screen } from "@/components/Screen";
 import { dayOffName } from "@/lib/day-text";
 import { useFormat } from "@/lib/use-format";
@@ -58,6 +59,7 @@ export function TodayScreen(): ReactElement {
         <DoneSection entries={agenda.done} />
         <WorkdayEnd work={agenda.work} />
       </LayoutAnimationConfig>
+      <ReminderOffer />
       <PlanAnnouncement open={agenda.open} />
     </Screen>
   );

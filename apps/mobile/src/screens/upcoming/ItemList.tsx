@@ -24,16 +24,24 @@ function contentOf(item: Item): ReactElement {
 }
 
 interface ItemListProps extends Omit<FlashListProps<Item>, "renderItem"> {
+  data: readonly Item[];
   ref?: Ref<FlashListRef<Item>>;
 }
 
 export function ItemList(props: ItemListProps): ReactElement {
+  // Scrolling to a row ignores the list's own padding, so the last row carries it.
+  const { paddingBottom, ...sides } = LIST_PADDING;
+  const lastKey = props.data.at(-1)?.key;
   return (
     <FlashList
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      renderItem={({ item }) => <View className="pb-2.5">{contentOf(item)}</View>}
-      contentContainerStyle={LIST_PADDING}
+      renderItem={({ item }) => (
+        <View className="pb-2.5" style={item.key === lastKey && { paddingBottom }}>
+          {contentOf(item)}
+        </View>
+      )}
+      contentContainerStyle={sides}
       // Left on, the list would follow a row that Not now sends to another day.
       maintainVisibleContentPosition={{ disabled: true }}
       tabIndex={0}

@@ -1,4 +1,5 @@
 import { partLabel, type BlockEntry, type BusyEntry } from "@hourfern/core/agenda";
+import type { Span } from "@hourfern/core/planner";
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 
@@ -8,6 +9,7 @@ import { CONTEXT_LABELS } from "@/lib/labels";
 import { useOpenTask, useSelectedTaskId } from "@/lib/navigation";
 import { useBusyText } from "@/lib/use-busy-text";
 import { useFormat } from "@/lib/use-format";
+import { useLayout } from "@/lib/use-layout";
 import { textSizes } from "@/theme";
 
 const SURFACES = { work: "border-work bg-work-tint", private: "border-private bg-private-tint" };
@@ -16,17 +18,20 @@ const [, LINE_HEIGHT] = textSizes.caption;
 
 interface TileTextProps {
   title: string;
-  time: string;
+  /** Left out where the tile fills the day. */
+  span?: Span;
   tone: Tone;
   atRisk?: boolean;
   height: number;
 }
 
 /** As much as the height allows: the title first, then the warning, then the time. */
-function TileText({ title, time, tone, atRisk = false, height }: TileTextProps): ReactElement {
+function TileText({ title, span, tone, atRisk = false, height }: TileTextProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const lines = Math.floor((height - TILE_PADDING) / (LINE_HEIGHT * fontScale)) - (atRisk ? 1 : 0);
-  const showsTime = lines > 2;
+  const showsTime = span && lines > 2;
+  const format = useFormat();
+  const fitsRange = useLayout() === "split" && !format.hour12;
   return (
     <>
       <AppText
@@ -39,7 +44,7 @@ function TileText({ title, time, tone, atRisk = false, height }: TileTextProps):
       </AppText>
       {showsTime && (
         <AppText variant="caption" tone={tone} numberOfLines={1}>
-          {time}
+          {fitsRange ? format.timeRange(span.start, span.end) : format.time(span.start)}
         </AppText>
       )}
       {atRisk && (
@@ -75,7 +80,7 @@ export function BlockTile({ entry, height }: { entry: BlockEntry; height: number
       >
         <TileText
           title={task.title}
-          time={time}
+          span={entry}
           tone={task.context}
           atRisk={task.atRisk}
           height={height}
@@ -95,7 +100,12 @@ export function BusyTile({ entry, height }: { entry: BusyEntry; height: number }
       aria-label={`${title}, ${time}`}
       className="flex-1 overflow-hidden rounded-sm border border-dashed border-quiet bg-card px-1.5 py-[3px]"
     >
-      <TileText title={title} time={time} tone="quiet" height={height} />
+      <TileText
+        title={title}
+        span={entry.allDay ? undefined : entry}
+        tone="quiet"
+        height={height}
+      />
     </View>
   );
 }

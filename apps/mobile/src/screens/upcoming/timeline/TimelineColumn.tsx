@@ -21,6 +21,9 @@ export function TimelineColumn({
   now,
 }: TimelineColumnProps): ReactElement {
   const format = useFormat();
+  const atNow = day.date === format.today && {
+    top: axis.offsetOf(minuteOfDay(now, day, format.zone)),
+  };
   return (
     <View role="group" aria-label={format.longDate(day.date)} className="flex-1">
       {windows.map((window) => (
@@ -30,6 +33,10 @@ export function TimelineColumn({
           style={axis.boxOf(window)}
         />
       ))}
+      {/* Behind the tiles, or it would strike their titles through. */}
+      {atNow && (
+        <View className="absolute -left-[10px] -right-[4px] h-[2px] bg-accent" style={atNow} />
+      )}
       {placed.map(({ entry, lane, lanes, ...stretch }) => {
         const box = axis.boxOf(stretch);
         return (
@@ -46,16 +53,14 @@ export function TimelineColumn({
           </View>
         );
       })}
-      {day.date === format.today && (
+      {atNow && (
         <View
+          accessible
           role="img"
           aria-label={`Now, ${format.time(now)}`}
-          className="pointer-events-none absolute -left-[4px] right-0 -mt-[4px] flex-row items-center"
-          style={{ top: axis.offsetOf(minuteOfDay(now, day, format.zone)) }}
-        >
-          <View className="h-[8px] w-[8px] rounded-full bg-accent" />
-          <View className="h-[1.5px] flex-1 bg-accent/70" />
-        </View>
+          className="absolute -left-[5px] -mt-[5px] h-[12px] w-[12px] rounded-full border-2 border-card bg-accent"
+          style={atNow}
+        />
       )}
     </View>
   );

@@ -16,14 +16,19 @@ export interface Axis {
 
 const HOUR_HEIGHT = 50;
 const FOLD_HEIGHT = 36;
+const SHORTEST_FOLD_HOURS = 3;
 const HOURS_OF_DAY = Array.from({ length: 24 }, (_, hour) => hour);
 const USUAL_DAY: Stretch = { from: 9 * 60, to: 17 * 60 };
 
-/** The hours that `used` touches, and one either side. */
+/** The hours that `used` touches, and the pauses between them that are too short to fold. */
 function openHours(used: readonly Stretch[]): number[] {
-  return HOURS_OF_DAY.filter((hour) =>
-    used.some(({ from, to }) => from < (hour + 2) * 60 && to > (hour - 1) * 60),
+  const touched = HOURS_OF_DAY.filter((hour) =>
+    used.some(({ from, to }) => from < (hour + 1) * 60 && to > hour * 60),
   );
+  return touched.flatMap((hour, index) => {
+    const next = touched[index + 1] ?? Infinity;
+    return next - hour > SHORTEST_FOLD_HOURS ? hour : HOURS_OF_DAY.slice(hour, next);
+  });
 }
 
 /**

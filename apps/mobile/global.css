@@ -18,3 +18,8 @@ html body :focus-visible {
 html body :is(input, textarea):focus-visible {
   outline-offset: -1px;
 }
+
+html body :is(input, textarea):not(.border):focus-visible {
+  outline-color: transparent;
+  box-shadow: 0 1px 0 rgb(var(--accent));
+}

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -21,13 +21,19 @@ interface Props {
 /** Dims the screen, and lets its content rise into the room that the keyboard leaves. */
 export function Backdrop({ placement, maxWidth, onDismiss, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const offset = useSharedValue(RISE);
-  useEffect(() => offset.set(withTiming(0, SETTLE)), [offset]);
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const shown = useSharedValue(0);
+  useEffect(() => shown.set(withTiming(1, SETTLE)), [shown]);
+  const dimming = useAnimatedStyle(() => ({ opacity: shown.get() }));
+  const rising = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - shown.get()) * RISE }],
+  }));
   const isCentred = placement === "centre";
 
   return (
-    <View className="flex-1 bg-scrim">
+    <View className="flex-1">
+      <Animated.View style={[StyleSheet.absoluteFill, dimming]}>
+        <View className="flex-1 bg-scrim" />
+      </Animated.View>
       <AboveKeyboard>
         <View
           className={`flex-1 items-center overflow-hidden ${isCentred ? "justify-center px-[16px]" : "justify-end"}`}

@@ -21,7 +21,7 @@ export function Chip({ label, selected, icon, tight, className = "", ...props }:
     <Tappable
       role={selected === undefined ? "button" : "checkbox"}
       aria-checked={selected}
-      className={`min-h-[44px] min-w-[44px] max-w-full justify-center rounded-full ${className}`}
+      className={`min-h-[44px] min-w-[44px] max-w-full justify-center rounded-full py-[4px] ${className}`}
       {...props}
     >
       <View

@@ -2,15 +2,10 @@ import type { ReactNode } from "react";
 import { Modal } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-interface Props {
-  label: string;
-  /** Escape, or Android's Back. */
-  onClose: () => void;
-  children: ReactNode;
-}
+import type { LayerProps } from "./layer-props";
 
 /** A window above the app. It holds the focus, and gives it back when it closes. */
-export function Layer({ label, onClose, children }: Props): ReactNode {
+export function Layer({ label, onClose, children }: LayerProps): ReactNode {
   return (
     <Modal
       transparent

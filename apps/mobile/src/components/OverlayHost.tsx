@@ -1,5 +1,5 @@
 import { useEffect, useId, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { addOverlayHost, useOverlays } from "@/lib/overlays";
@@ -11,7 +11,9 @@ import { Toast } from "./Toast";
 /** On phones a toast stays clear of the tab bar and the floating button. */
 const TOAST_BOTTOM = { phone: 140, wide: 24 };
 
-const styles = StyleSheet.create({ passThrough: { pointerEvents: "box-none" } });
+const styles = StyleSheet.create({
+  passThrough: { pointerEvents: "box-none", justifyContent: "flex-end" },
+});
 
 /**
  * Draws the toast and the open question. Nothing in the root view can show above a native modal,
@@ -27,13 +29,18 @@ export function OverlayHost({ isRoot = false }: { isRoot?: boolean }): ReactNode
 
   return (
     <>
-      <View
-        role="status"
-        className="absolute inset-x-0 items-center px-[16px]"
-        style={[styles.passThrough, { bottom }]}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[StyleSheet.absoluteFill, styles.passThrough]}
       >
-        {isInFront && toast && <Toast toast={toast} />}
-      </View>
+        <View
+          role="status"
+          className="items-center px-[16px]"
+          style={[styles.passThrough, { marginBottom: bottom }]}
+        >
+          {isInFront && toast && <Toast toast={toast} />}
+        </View>
+      </KeyboardAvoidingView>
       {isInFront && question && <ConfirmDialog {...question} />}
     </>
   );

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "@/lib/use-layout";
@@ -25,6 +25,14 @@ interface Props {
 function Panel({ title, onClose, footer, scroll = true, children }: Props): ReactNode {
   const isPhone = useLayout() === "phone";
   const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    // The browser's Back would otherwise leave the sheet standing above another screen.
+    if (Platform.OS !== "web") return;
+    window.addEventListener("popstate", onClose);
+    return () => window.removeEventListener("popstate", onClose);
+  }, [onClose]);
+
   return (
     <Backdrop
       placement={isPhone ? "bottom" : "centre"}

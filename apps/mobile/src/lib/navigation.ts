@@ -1,7 +1,9 @@
-import { router, useSegments, type Href } from "expo-router";
+import { router, type Href } from "expo-router";
+import { createContext, use } from "react";
 import { create } from "zustand";
 
-import { useLayout } from "./use-layout";
+/** True for the screens that have the task panel beside them. */
+export const HasTaskPanel = createContext(false);
 
 const useTaskPanel = create<{ taskId: string | null }>(() => ({ taskId: null }));
 
@@ -11,20 +13,18 @@ export function goBack(fallback: Href): void {
   else router.replace(fallback);
 }
 
+const showInPanel = (taskId: string): void => useTaskPanel.setState({ taskId });
+const showAsScreen = (taskId: string): void => router.push(`/task/${taskId}`);
+
 /** Shows a task in the panel beside the tabs where there is room, and as a screen elsewhere. */
 export function useOpenTask(): (taskId: string) => void {
-  const layout = useLayout();
-  const [group] = useSegments();
-  return (taskId) => {
-    if (layout === "split" && group === "(tabs)") useTaskPanel.setState({ taskId });
-    else router.push(`/task/${taskId}`);
-  };
+  return use(HasTaskPanel) ? showInPanel : showAsScreen;
 }
 
 /** The task that the side panel shows. */
 export function useSelectedTaskId(): string | null {
   const taskId = useTaskPanel((panel) => panel.taskId);
-  return useLayout() === "split" ? taskId : null;
+  return use(HasTaskPanel) ? taskId : null;
 }
 
 export function closeTaskPanel(): void {

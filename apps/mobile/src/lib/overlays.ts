@@ -59,7 +59,8 @@ export function confirm(question: Question): Promise<boolean> {
 
 /** Puts a host in front of the others, until the returned function is called. */
 export function addOverlayHost(id: string): () => void {
-  useOverlays.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+  // A toast about the screen behind would only cover the new one's fields.
+  useOverlays.setState(({ hosts }) => ({ hosts: [...hosts, id], toast: null }));
   return () =>
     useOverlays.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
 }

@@ -3,7 +3,22 @@ import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useRef } from "react";
 import { Platform } from "react-native";
 
+import { goBack } from "./navigation";
 import { confirmDiscard } from "./overlays";
+
+/** A reload and the browser's Back both bypass the navigator. Gives the function that stops it. */
+function guardPage(onBack: () => void): () => void {
+  const listening = new AbortController();
+  const options = { signal: listening.signal };
+  const takeBack = (event: NavigateEvent): void => {
+    if (event.navigationType !== "traverse" || !event.userInitiated || !event.cancelable) return;
+    event.preventDefault();
+    onBack();
+  };
+  window.addEventListener("beforeunload", (event) => event.preventDefault(), options);
+  if ("navigation" in window) window.navigation.addEventListener("navigate", takeBack, options);
+  return () => listening.abort();
+}
 
 /**
  * Asks before a screen with unsaved input closes, however it is closed. After saving, leave
@@ -18,12 +33,10 @@ export function useDiscardGuard(isDirty: boolean): (navigate: () => void) => voi
     else void confirmDiscard().then((discard) => discard && navigation.dispatch(data.action));
   });
 
-  useEffect(() => {
-    if (!isDirty || Platform.OS !== "web") return;
-    const askFirst = (event: Event): void => event.preventDefault();
-    window.addEventListener("beforeunload", askFirst);
-    return () => window.removeEventListener("beforeunload", askFirst);
-  }, [isDirty]);
+  useEffect(
+    () => (isDirty && Platform.OS === "web" ? guardPage(() => goBack("/")) : undefined),
+    [isDirty],
+  );
 
   return (navigate) => {
     mayLeave.current = true;

@@ -1,9 +1,13 @@
+import { useIsFocused } from "expo-router";
 import { useNavigationState } from "expo-router/react-navigation";
-import type { ReactNode } from "react";
+import { useLayoutEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "@/lib/use-layout";
+import { RuntimeContext, useRuntime } from "@/state/runtime-context";
+
+import { pausableRuntime } from "./pausable-runtime";
 
 export function TabScene({
   routeKey,
@@ -14,11 +18,21 @@ export function TabScene({
 }): ReactNode {
   const insets = useSafeAreaInsets();
   const takenByTabs = useLayout() === "phone" ? { bottom: 0 } : { left: 0 };
-  const isActive = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+  // The chosen tab is not focused while a dialog is open above it, but is still in sight.
+  const isChosen = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+  const isActive = useIsFocused() || isChosen;
+
+  // Tabs stay mounted. Those out of sight catch up when shown, so a tick redraws one screen, not four.
+  const source = useRuntime();
+  const [{ runtime, follow }] = useState(() => pausableRuntime(source));
+  useLayoutEffect(() => (isActive ? follow() : undefined), [isActive, follow]);
+
   return (
     <SafeAreaInsetsContext value={{ ...insets, ...takenByTabs }}>
       {/* The browser only stacks the other tabs behind this one, where the keyboard would reach them. */}
-      <View className={`flex-1 ${isActive ? "" : "web:invisible"}`}>{children}</View>
+      <View className={`flex-1 ${isActive ? "" : "web:invisible"}`}>
+        <RuntimeContext value={runtime}>{children}</RuntimeContext>
+      </View>
     </SafeAreaInsetsContext>
   );
 }

@@ -2,8 +2,10 @@ import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 
+import { closeTaskPanel, HasTaskPanel } from "@/lib/navigation";
 import { useLayout } from "@/lib/use-layout";
 
+import { DetailPanel } from "./DetailPanel";
 import { Shortcuts } from "./Shortcuts";
 import { Sidebar } from "./Sidebar";
 import { TabBar } from "./TabBar";
@@ -13,21 +15,31 @@ import { useReminderResponses } from "./use-reminder-responses";
 
 export function TabsFrame(): ReactNode {
   useReminderResponses();
-  const isPhone = useLayout() === "phone";
+  const layout = useLayout();
+  const isPhone = layout === "phone";
   return (
-    <View className="flex-1 flex-row">
-      <Tabs
-        // The browser's Back retraces every step. Android's goes to Today, then leaves.
-        backBehavior={Platform.OS === "web" ? "fullHistory" : "firstRoute"}
-        screenOptions={{ headerShown: false, tabBarPosition: isPhone ? "bottom" : "left" }}
-        tabBar={(props) => (isPhone ? <TabBar {...props} /> : <Sidebar {...props} />)}
-        screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
-      >
-        {TABS.map(({ name }) => (
-          <Tabs.Screen key={name} name={name} />
-        ))}
-      </Tabs>
-      {Platform.OS === "web" && <Shortcuts />}
-    </View>
+    <HasTaskPanel value={layout === "split"}>
+      <View className="flex-1 flex-row">
+        <Tabs
+          // The browser's Back retraces every step. Android's goes to Today, then leaves.
+          backBehavior={Platform.OS === "web" ? "fullHistory" : "firstRoute"}
+          screenOptions={{ headerShown: false, tabBarPosition: isPhone ? "bottom" : "left" }}
+          tabBar={(props) => (isPhone ? <TabBar {...props} /> : <Sidebar {...props} />)}
+          screenLayout={({ route, children }) => (
+            <TabScene routeKey={route.key}>{children}</TabScene>
+          )}
+        >
+          {TABS.map(({ name }) => (
+            <Tabs.Screen
+              key={name}
+              name={name}
+              listeners={name === "settings" ? { focus: closeTaskPanel } : undefined}
+            />
+          ))}
+        </Tabs>
+        <DetailPanel />
+        {Platform.OS === "web" && <Shortcuts />}
+      </View>
+    </HasTaskPanel>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useEngineState } from "@/state/runtime-context";
@@ -18,10 +18,12 @@ export function TopNotices({ children }: { children: ReactNode }): ReactNode {
     <View className="flex-1 bg-page">
       {notice && (
         <View
-          className="items-center border-b border-border bg-panel"
+          className="max-h-[40%] border-b border-border bg-panel"
           style={{ paddingTop: insets.top }}
         >
-          <View className="w-full max-w-reading px-[16px] py-2">{notice}</View>
+          <ScrollView contentContainerClassName="w-full max-w-reading self-center px-[16px] py-2">
+            {notice}
+          </ScrollView>
         </View>
       )}
       <SafeAreaInsetsContext value={notice ? { ...insets, top: 0 } : insets}>

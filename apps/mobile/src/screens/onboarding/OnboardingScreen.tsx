@@ -9,6 +9,7 @@ import {
 import { useEffect, useState, type ReactNode } from "react";
 import { BackHandler, Platform } from "react-native";
 
+import { chooseZone } from "@/state/choose-zone";
 import { useEngineState, useRuntime } from "@/state/runtime-context";
 
 import { HoursStep } from "./HoursStep";
@@ -19,19 +20,20 @@ import { WelcomeStep } from "./WelcomeStep";
 const STEP_COUNT = 1 + CONTEXTS.length;
 
 export function OnboardingScreen(): ReactNode {
-  const { engine } = useRuntime();
+  const runtime = useRuntime();
   const deviceZone = useEngineState((state) => state.records.settings.timeZone);
   // The steps edit a draft, so that nothing is stored until the last one.
   const [draft, setDraft] = useState(() => emptyRecords(deviceZone));
   const [step, setStep] = useState(0);
   const [furthestStep, setFurthestStep] = useState(0);
   const context = CONTEXTS[step - 1];
-  const apply = (edit: Edit): void => setDraft(withChanges(draft, edit(draft, engine.context())));
+  const apply = (edit: Edit): void =>
+    setDraft(withChanges(draft, edit(draft, runtime.engine.context())));
 
   function next(): void {
     const nextContext = CONTEXTS[step];
     if (!nextContext) {
-      engine.edit(finishOnboarding(draft.settings.timeZone, weeklyWindows(draft)));
+      chooseZone(runtime, finishOnboarding(draft.settings.timeZone, weeklyWindows(draft)));
       return;
     }
     if (step === furthestStep) {

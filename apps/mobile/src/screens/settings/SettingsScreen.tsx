@@ -8,6 +8,7 @@ import { RowGroup } from "@/components/RowGroup";
 import { Screen } from "@/components/Screen";
 import { TimeZoneRow } from "@/components/TimeZoneRow";
 import { ShortcutSheet } from "@/screens/frame/ShortcutSheet";
+import { chooseZone } from "@/state/choose-zone";
 import { useEngineState, useRuntime } from "@/state/runtime-context";
 
 import { AccountSection } from "./AccountSection";
@@ -15,7 +16,7 @@ import { DataSection } from "./DataSection";
 import { RemindersSection } from "./RemindersSection";
 
 export function SettingsScreen(): ReactNode {
-  const { engine } = useRuntime();
+  const runtime = useRuntime();
   const zone = useEngineState((state) => state.records.settings.timeZone);
   const [showsShortcuts, setShowsShortcuts] = useState(false);
 
@@ -43,7 +44,7 @@ export function SettingsScreen(): ReactNode {
         />
         <TimeZoneRow
           zone={zone}
-          onChange={(timeZone) => engine.edit(changeSettings({ timeZone }))}
+          onChange={(timeZone) => chooseZone(runtime, changeSettings({ timeZone }))}
         />
       </RowGroup>
       <RemindersSection />

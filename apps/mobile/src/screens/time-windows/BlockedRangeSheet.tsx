@@ -13,9 +13,9 @@ import { useController, useForm } from "react-hook-form";
 import { View } from "react-native";
 
 import { DateField } from "@/components/DateField";
+import { FormTextField } from "@/components/FormTextField";
 import { SaveOrRemove } from "@/components/SaveOrRemove";
 import { Sheet } from "@/components/Sheet";
-import { TextField } from "@/components/TextField";
 import { confirmDiscard } from "@/lib/overlays";
 import { useUndoableEdit } from "@/lib/use-undoable-edit";
 
@@ -29,6 +29,7 @@ export function BlockedRangeSheet({ range: { ids, ...saved }, onClose }: Props):
   const edit = useUndoableEdit();
   const {
     control,
+    getValues,
     handleSubmit,
     setError,
     formState: { errors },
@@ -38,7 +39,6 @@ export function BlockedRangeSheet({ range: { ids, ...saved }, onClose }: Props):
   });
   const first = useController({ control, name: "first" }).field;
   const last = useController({ control, name: "last" }).field;
-  const label = useController({ control, name: "label" }).field;
 
   function moveFirst(date: IsoDate): void {
     // A single day moves as a whole, and a longer range never ends before it starts.
@@ -62,7 +62,7 @@ export function BlockedRangeSheet({ range: { ids, ...saved }, onClose }: Props):
   }
 
   async function close(): Promise<void> {
-    if (label.value === saved.label || (await confirmDiscard())) onClose();
+    if (getValues("label") === saved.label || (await confirmDiscard())) onClose();
   }
 
   return (
@@ -90,13 +90,13 @@ export function BlockedRangeSheet({ range: { ids, ...saved }, onClose }: Props):
           className="shrink grow basis-40"
         />
       </View>
-      <TextField
+      <FormTextField
+        control={control}
+        name="label"
         label="Label"
         placeholder="Holiday, conference, moving day…"
-        value={label.value}
-        onChangeText={label.onChange}
+
         onSubmitEditing={() => void save()}
-        error={errors.label?.message}
       />
     </Sheet>
   );

@@ -6,6 +6,7 @@ import { installedChromium } from "./test/browser/support/chromium";
 export default defineConfig({
   testDir: "test/browser",
   tsconfig: "tsconfig.json",
+  globalSetup: "./test/browser/support/global-setup.ts",
   fullyParallel: true,
   forbidOnly: true,
   timeout: 120_000,

@@ -31,7 +31,7 @@ export function correctStamps(
   if (Math.abs(shift) <= DRIFT_MS) return;
 
   // The clock was set at some point since the last sync. A stamp that fits that span predates it.
-  const lastSure = lastSyncedAt === null ? Infinity : lastSyncedAt + clockOffsetMs;
+  const lastSure = lastSyncedAt === null ? Infinity : lastSyncedAt + clockOffsetMs + DRIFT_MS;
   for (const key of keys) {
     const change = draft.current(key);
     const stamp = change ? stampOf(change) : 0;

@@ -12,12 +12,19 @@ export function acknowledge(draft: Draft, key: RecordKey, sent: Change): void {
   else draft.queue(key, { base: sent, automatic: unsent.automatic });
 }
 
-/** A later version that carries all of the sent edit, or takes exactly that edit back, has seen it. */
+/** The sent version itself, or a done block that has been taken back since and still has its tick. */
+function isTraceOf(sent: Change, theirs: Change | undefined): boolean {
+  if (sent.kind === "planBlock" && theirs?.kind === "planBlock" && sent.record.doneAt) {
+    return sent.record.doneAt === theirs.record.doneAt;
+  }
+  return isSameVersion(theirs, sent);
+}
+
+/** A later version that carries all of the sent edit has seen it. */
 function buildsOnSent({ base, sent }: Unsent, theirs: Change): boolean {
   if (!base || !sent) return false;
   const since = changedFields(sent, theirs);
-  const carriesIt = !changedFields(base, sent).some((field) => since.includes(field));
-  return carriesIt || changedFields(base, theirs).length === 0;
+  return !changedFields(base, sent).some((field) => since.includes(field));
 }
 
 /**
@@ -31,7 +38,7 @@ export function settleUnanswered(draft: Draft, pulled: ReadonlyMap<RecordKey, Ch
   });
   // A push is stored whole or not at all, so one edit that only this device made speaks for the rest.
   const arrived = unanswered.some(
-    ({ unsent, sent, theirs }) => !unsent.automatic && isSameVersion(theirs, sent),
+    ({ unsent, sent, theirs }) => !unsent.automatic && isTraceOf(sent, theirs),
   );
 
   for (const { key, unsent, sent, theirs } of unanswered) {

@@ -1,3 +1,5 @@
+import { dequal } from "dequal";
+
 import type { Change } from "../records";
 import { MINUTE_MS, toInstant } from "../time";
 import { fingerprint, isDeletion, withFields } from "./content";
@@ -28,6 +30,7 @@ export function compareVersions(one: Change, other: Change): number {
     .map((value, index) => value - (others[index] ?? 0))
     .find((difference) => difference !== 0);
   if (lead !== undefined) return lead;
+  if (dequal(one.record, other.record)) return 0;
   const [left, right] = [fingerprint(one), fingerprint(other)];
   return Number(left > right) - Number(left < right);
 }

@@ -4,7 +4,7 @@ import { MINUTE_MS } from "../time";
 import { correctStamps, offsetFrom, type ClockReading } from "./clock";
 import { Draft } from "./draft";
 import { settleUnanswered } from "./lost-replies";
-import { isSameVersion } from "./merge";
+import { compareVersions, isSameVersion } from "./merge";
 import { settleOverlaps } from "./overlaps";
 import { rebase } from "./rebase";
 import { keepRestored } from "./restored";
@@ -41,6 +41,17 @@ function takeIn(draft: Draft, theirs: Change): void {
   else draft.queue(key, { base: theirs, automatic: false });
 }
 
+/** An edit can lose to the very version that it started from, as the Undo of a sent deletion does. */
+function dropHopeless(draft: Draft): void {
+  for (const key of draft.before.outbox.keys()) {
+    const [base, mine] = [draft.unsent(key)?.base, draft.current(key)];
+    if (base && mine && compareVersions(base, mine) > 0) {
+      draft.write(base);
+      draft.unqueue(key);
+    }
+  }
+}
+
 /** Merges a pull into the draft, and gives the bookkeeping that goes with it. */
 export function mergePull(draft: Draft, pull: Pull, moment: Moment): Partial<SyncMeta> {
   const { local, outbox } = draft.before;
@@ -54,12 +65,18 @@ export function mergePull(draft: Draft, pull: Pull, moment: Moment): Partial<Syn
     pull.clock,
   );
   for (const change of pulled.values()) takeIn(draft, change);
+  dropHopeless(draft);
   dropOwnStaleMisses(draft, pulled);
   retractStaleMisses(draft, pulled);
   recordUnseenMisses(draft, pulled, { ...moment, clockOffsetMs });
   keepRestored(draft);
   settleOverlaps(draft, pull.changes);
-  return { lastPulledAt: pull.pulledAt, lastSyncedAt: pull.clock.answeredAt, clockOffsetMs };
+  return {
+    lastPulledAt: pull.pulledAt,
+    lastSyncedAt: pull.clock.answeredAt,
+    clockOffsetMs,
+    restoredFrom: null,
+  };
 }
 
 /** An answer is void if the user has signed out meanwhile, or another tab has pulled further. */

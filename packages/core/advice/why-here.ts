@@ -89,10 +89,12 @@ function reasonFor(slot: Slot, layout: Layout): string {
 
   const taken = layout.slots.slice(0, layout.slots.indexOf(slot)).filter((s) => s.job !== job);
   const [previous] = taken
-    .filter((other) => other.job.task.context === context && other.start < slot.start)
+    .filter((other) => other.job.task.context === context)
+    .filter((other) => other.end > ready && other.start < slot.start)
     .sort((a, b) => b.start - a.start);
-  if (previous && explains(ready, {}, taken)) return behind(previous, job, now);
-  if (explains(ready, { breakMs }, taken)) return "Your break between blocks comes first.";
+  if (explains(ready, { breakMs }, taken)) {
+    return previous ? behind(previous, job, now) : "Your break between blocks comes first.";
+  }
   if (explains(ready, { breakMs, workAllowanceMs }, taken)) {
     return "Any sooner, it would go over your daily limit of work.";
   }

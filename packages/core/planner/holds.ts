@@ -74,7 +74,11 @@ function resized(
   if ((wasLengthened || !restStandsAlone) && canGrow(last, restMs, holds, availability)) {
     return [...own.slice(0, -1), { ...last, end: last.end + restMs }];
   }
-  return restStandsAlone ? own : [];
+  if (restStandsAlone) return own;
+
+  const endLeavingPart = last.end - (MIN_PART_MS - restMs);
+  const canShrink = splittable && endLeavingPart - last.start >= MIN_PART_MS;
+  return canShrink ? [...own.slice(0, -1), { ...last, end: endLeavingPart }] : [];
 }
 
 /** The planned blocks that have started or are about to, and whose time is still theirs. */

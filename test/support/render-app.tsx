@@ -9,6 +9,9 @@ import { openDevice, type Device, type DeviceOptions } from "./device";
 
 const ROUTES = path.join(__dirname, "../../apps/mobile/src/app");
 
+// The router's test library swaps in Reanimated's own mock, which lacks this hook.
+Object.assign(jest.requireMock("react-native-reanimated"), { useReducedMotion: () => true });
+
 /** Renders the whole app at a route, as a phone would, on test doubles. */
 export async function renderApp(options: DeviceOptions & { path?: string } = {}): Promise<Device> {
   const device = await openDevice(options);

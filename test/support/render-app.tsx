@@ -9,8 +9,11 @@ import { openDevice, type Device, type DeviceOptions } from "./device";
 
 const ROUTES = path.join(__dirname, "../../apps/mobile/src/app");
 
-// The router's test library swaps in Reanimated's own mock, which lacks this hook.
-Object.assign(jest.requireMock("react-native-reanimated"), { useReducedMotion: () => true });
+// The router's test library swaps in Reanimated's own mock, which lacks these.
+Object.assign(jest.requireMock("react-native-reanimated"), {
+  useReducedMotion: () => true,
+  LayoutAnimationConfig: ({ children }: PropsWithChildren) => children,
+});
 
 /** Renders the whole app at a route, as a phone would, on test doubles. */
 export async function renderApp(options: DeviceOptions & { path?: string } = {}): Promise<Device> {

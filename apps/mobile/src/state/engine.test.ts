@@ -1,5 +1,5 @@
 import { changeSettings, EMPTY_TASK_DRAFT, InputError, live } from "@hourfern/core/records";
-import { addTasks, finishTask, releaseBlock, updateTask } from "@hourfern/core/tasks";
+import { addTasks, deleteTask, finishTask, releaseBlock, updateTask } from "@hourfern/core/tasks";
 import { aTask, at, instant, recordsOf } from "@test/support/builders";
 import { openDevice, type Device } from "@test/support/device";
 
@@ -54,4 +54,12 @@ test("Undo takes back only what its edit changed", async () => {
     status: "open",
   });
   expect(blocksOf(device)).toHaveLength(1);
+});
+
+test("Undo brings a deleted record back under a new id, since a synced deletion is final", async () => {
+  const task = aTask();
+  const device = await openDevice({ records: recordsOf({ tasks: [task] }) });
+  device.engine.edit(deleteTask(task.id)).undo();
+  expect(device.state().records.task.get(task.id)?.deleted).toBe(true);
+  expect(live(device.state().records.task)).toMatchObject([{ title: task.title }]);
 });

@@ -30,6 +30,8 @@ export interface ImportPreview {
   skipped: SkippedItem[];
 }
 
+const ONLY_FILLER = /^[ `*_=.–—-]*$/;
+
 /** Numbers equal names, so that two rows that say the same stay two tasks. */
 function numbered(): (name: string) => string {
   const counts = new Map<string, number>();
@@ -62,7 +64,7 @@ function sorter(
       reason,
     });
     if ("reason" in found) return skip(found.reason);
-    if (oneLine(found.title) === "") return skip("No title");
+    if (ONLY_FILLER.test(oneLine(found.title))) return skip("No title");
 
     const importKey = derivedId(
       numberIdentity([file.source, ...found.identity.map(oneLine)].join("\n")),

@@ -20,7 +20,7 @@ const NOT_A_TABLE: [test: (text: string) => boolean, message: string][] = [
     "This is a document, not a list of tasks. Choose a CSV, JSON or .ics export.",
   ],
   [
-    (text) => text.includes("\0") || text.includes("\uFFFD"),
+    (text) => text.slice(0, 10).includes("\0") || text.includes("\uFFFD"),
     "The file is not text in UTF-8. If it is a spreadsheet, save it as “CSV UTF-8”.",
   ],
 ];

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { InputError } from "../../records";
 import { mapInSteps } from "../../steps";
+import { DAY_MS, toInstant } from "../../time";
 import { dateFields, readWhen } from "../cells/dates";
 import { contextNamedBy } from "../cells/keywords";
 import {
@@ -35,6 +36,12 @@ const exportSchema = z.union([
 
 type Item = z.infer<typeof taskSchema> & { list: string; place: string };
 
+/** A due date is written as its midnight in UTC, and means that date wherever the user is. */
+function dateMeant(due: string): string {
+  const epochMs = /T.*[+-]/.test(due) ? Date.parse(due) : NaN;
+  return (epochMs % DAY_MS === 0 ? toInstant(epochMs) : due).replace(/T\d.*/, "");
+}
+
 function taskOf(
   { id, list, place, title, notes, status, due, deleted }: Item,
   context: ReadContext,
@@ -42,8 +49,7 @@ function taskOf(
   if (deleted) return { place, title, reason: DELETED };
   if (status === "completed") return { place, title, reason: FINISHED };
   const { read, unread } = valueReader();
-  // It is written as an instant, but stands for that date wherever the user is.
-  const day = read("Due", due, (instant) => readWhen(instant.replace(/T\d.*/, ""), context));
+  const day = read("Due", due, (instant) => readWhen(dateMeant(instant), context));
   const fields = { ...dateFields(undefined, day, context.zone), context: contextNamedBy(list) };
   return { place, title, notes, identity: id ? [id] : [title, notes, due], fields, unread };
 }

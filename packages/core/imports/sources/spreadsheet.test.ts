@@ -16,6 +16,8 @@ describe("a spreadsheet", () => {
     ["other header case", SHEET.replace("Title,Due Date", " TITLE ,due_date")],
     ["empty rows", SHEET.replaceAll("\n", "\n,,\n\n")],
     ["a title above the header", `Tasks\nFebruary; as of Monday,,\n\n${SHEET}`],
+    ["a rule and a total below", `${SHEET}-----,,\nTotal,,2`],
+    ["a stray NUL", SHEET.replace("bank", "bank\0")],
     ["a repeated header", SHEET.replace("Call", "Title,Due Date,Priority\nCall")],
   ])("is read with %s", (_, text) => {
     expect(draftsIn(text)).toEqual([
@@ -89,6 +91,12 @@ describe("a spreadsheet", () => {
     ["Hours", "1,5"],
   ])("has %s %s as 90 minutes", (name, cell) => {
     expect(draftsIn(column(name, cell))).toMatchObject([{ durationMin: 90 }]);
+  });
+
+  it.each(["1,200", "1.200", "1\u00a0200"])("has %s minutes as twenty hours", (cell) => {
+    expect(draftsIn(column("Duration", cell))).toMatchObject([
+      { durationMin: 480, notes: "Duration: 20 h" },
+    ]);
   });
 
   it("marks finished rows with a tick, a word, a date or 100%", () => {

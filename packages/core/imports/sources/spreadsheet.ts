@@ -16,17 +16,20 @@ import { cellAt, type Row, type Table } from "../table";
 import { FINISHED, valueReader, type Found, type ReadContext, type TaskFile } from "../task-file";
 
 const IN_HOURS = /hour|stunde|heure|hora|\b(h|hrs?|std)\b/i;
+const TOTAL = /^((grand )?totals?|sum|summe|gesamt):?$/i;
 
 /** Exports, ours among them, put an apostrophe before text that would pass for a formula. */
 const FORMULA_GUARD = /^'(?=\s*[=+\-@＝＋－＠\t])/;
 
-function taskOf(row: Row, { header }: Table, context: ReadContext): Found {
+function taskOf(row: Row, { header, rows }: Table, context: ReadContext): Found {
   const { columns, zone } = context;
   const cell = (field: ColumnField): string =>
     cellAt(row, columns[field]).replace(FORMULA_GUARD, "");
   const item = { place: row.place, title: cell("title") };
   const reason = readClosedStatus(cell("status")) ?? (isTicked(cell("done")) ? FINISHED : null);
   if (reason) return { ...item, reason };
+  if (row === rows.at(-1) && TOTAL.test(item.title))
+    return { ...item, reason: "A total, not a task" };
 
   const { read, unread } = valueReader();
   const when = (text: string): When | null | undefined => readWhen(text, context);

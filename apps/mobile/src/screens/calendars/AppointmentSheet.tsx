@@ -5,22 +5,20 @@ import {
   type Appointment,
   type AppointmentDraft,
 } from "@hourfern/core/records";
-import { describeRepeat } from "@hourfern/core/repeats";
 import type { WallTime } from "@hourfern/core/time";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useController, useForm, type Resolver } from "react-hook-form";
 import { View } from "react-native";
 
 import { DateField } from "@/components/DateField";
 import { FieldError } from "@/components/FieldError";
 import { RepeatPicker } from "@/components/RepeatPicker";
-import { Row } from "@/components/Row";
 import { SaveOrRemove } from "@/components/SaveOrRemove";
 import { Sheet } from "@/components/Sheet";
 import { TextField } from "@/components/TextField";
 import { TimeField } from "@/components/TimeField";
 import { zoneLabel } from "@/lib/labels";
-import { confirm, confirmDiscard, showToast } from "@/lib/overlays";
+import { confirm, confirmDiscard } from "@/lib/overlays";
 import { useFormat } from "@/lib/use-format";
 import { useRuntime } from "@/state/runtime-context";
 
@@ -36,7 +34,6 @@ export function AppointmentSheet({ appointment, onClose }: Props): ReactNode {
   const { engine } = useRuntime();
   const format = useFormat();
   const { id, timeZone = format.zone } = appointment;
-  const [showsRepeat, setShowsRepeat] = useState(false);
   const {
     control,
     handleSubmit,
@@ -60,7 +57,6 @@ export function AppointmentSheet({ appointment, onClose }: Props): ReactNode {
   const save = handleSubmit((draft) => {
     engine.edit(saveAppointment(draft, id));
     onClose();
-    showToast({ message: `Saved “${draft.title}”` });
   });
 
   async function remove(appointmentId: string): Promise<void> {
@@ -100,7 +96,7 @@ export function AppointmentSheet({ appointment, onClose }: Props): ReactNode {
         error={errors.title?.message}
       />
       <DateField
-        label="Date"
+        label={repeat.value ? "First date" : "Date"}
         hint={timeZone === format.zone ? undefined : `In ${zoneLabel(timeZone)} time`}
         value={date.value}
         onChange={date.onChange}
@@ -123,21 +119,12 @@ export function AppointmentSheet({ appointment, onClose }: Props): ReactNode {
           className="shrink grow basis-32"
         />
       </View>
-      <Row
-        icon="repeat-outline"
-        label="Repeat"
-        value={repeat.value ? describeRepeat(repeat.value, format.date) : "Never"}
-        expanded={showsRepeat}
-        onPress={() => setShowsRepeat(!showsRepeat)}
+      <RepeatPicker
+        value={repeat.value}
+        onChange={repeat.onChange}
+        startDate={date.value}
+        allowAfterDone={false}
       />
-      {showsRepeat && (
-        <RepeatPicker
-          value={repeat.value}
-          onChange={repeat.onChange}
-          startDate={date.value}
-          allowAfterDone={false}
-        />
-      )}
       <FieldError message={repeatFault?.message} />
     </Sheet>
   );

@@ -13,11 +13,13 @@ import { useEngineState, useRuntime } from "@/state/runtime-context";
 interface Props {
   calendar: Calendar;
   onReplace?: () => void;
+  onRemoved?: () => void;
 }
 
 export function CalendarRow({
   calendar: { id, name, source, until },
   onReplace,
+  onRemoved,
 }: Props): ReactNode {
   const { engine } = useRuntime();
   const format = useFormat();
@@ -31,7 +33,9 @@ export function CalendarRow({
       confirmLabel: "Remove calendar",
       destructive: true,
     });
-    if (confirmed) engine.edit(removeCalendar(id));
+    if (!confirmed) return;
+    engine.edit(removeCalendar(id));
+    onRemoved?.();
   }
 
   return (

@@ -3,7 +3,7 @@ import type { TextFile } from "@/services/files";
 
 import type { Engine } from "../engine";
 
-interface ImportedCalendar {
+export interface ImportedCalendar {
   name: string;
   busyCount: number;
   replaced: boolean;

@@ -23,3 +23,8 @@ html body :is(input, textarea):not(.border):focus-visible {
   outline-color: transparent;
   box-shadow: 0 1px 0 rgb(var(--accent));
 }
+
+/* Tailwind's reset would paint placeholders a grey that is too faint to read. */
+html body ::placeholder {
+  color: rgb(var(--quiet));
+}

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -42,11 +42,11 @@ export function Backdrop({ placement, maxWidth, onDismiss, children }: Props): R
             paddingBottom: isCentred ? bottom + sizes.gutter : 0,
           }}
         >
-          {/* A bare responder, as a Pressable would take the focus that belongs to the content. */}
-          <View
-            className="absolute inset-0"
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onDismiss}
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onDismiss}
+            className="absolute inset-0 web:cursor-default"
           />
           <Animated.View style={[{ width: "100%", maxWidth, flexShrink: 1 }, rising]}>
             {children}

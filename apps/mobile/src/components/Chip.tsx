@@ -21,11 +21,11 @@ export function Chip({ label, selected, icon, tight, className = "", ...props }:
     <Tappable
       role={selected === undefined ? "button" : "checkbox"}
       aria-checked={selected}
-      className={`min-h-[44px] min-w-[44px] max-w-full justify-center rounded-full py-[4px] ${className}`}
+      className={`min-h-[44px] max-w-full justify-center rounded-full py-[4px] ${className}`}
       {...props}
     >
       <View
-        className={`min-h-[36px] flex-row items-center justify-center gap-1 rounded-full border py-1 ${tight ? "px-1.5" : "px-3"} ${surface}`}
+        className={`min-h-[36px] flex-row items-center justify-center gap-1 rounded-full border py-1 ${tight ? "px-1" : "px-3"} ${surface}`}
       >
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <AppText variant="label" weight="semibold" tone={tone} className="shrink text-center">

@@ -27,7 +27,7 @@ export function ChoiceChips<Value>({
             label={option.label}
             selected={option.value === value}
             onPress={() => onChange(option.value)}
-            className={fill ? "grow" : ""}
+            className={`min-w-[44px] ${fill ? "grow" : ""}`}
           />
         ))}
       </RadioGroup>

@@ -1,7 +1,8 @@
 import { foldText } from "@hourfern/core/search";
 import { FlashList } from "@shopify/flash-list";
-import { useState, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 
+import { useLayout } from "@/lib/use-layout";
 import { sizes } from "@/theme";
 
 import { EmptyState } from "./EmptyState";
@@ -27,7 +28,7 @@ interface Props {
   onClose: () => void;
   footer?: ReactNode;
   /** Shown while there are no options at all. */
-  placeholder?: ReactNode;
+  placeholder?: ReactElement;
 }
 
 /** Options that have every word of the query, those whose label starts with it first. */
@@ -53,12 +54,15 @@ export function PickerSheet({
   ...sheet
 }: Props): ReactNode {
   const [query, setQuery] = useState("");
+  // On a phone the keyboard would hide the list before it has been seen.
+  const hasRoomToType = useLayout() !== "phone";
   return (
     <Sheet scroll={false} {...sheet}>
       <SearchField
         label={searchLabel}
         value={query}
         onChangeText={setQuery}
+        autoFocus={hasRoomToType}
         className="mx-[16px]"
       />
       <FlashList

@@ -13,6 +13,12 @@ export function goBack(fallback: Href): void {
   else router.replace(fallback);
 }
 
+/** Closes the screens above the tabs first, or a second set of tabs would open on top of them. */
+export function goToTab(href: Href): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(href);
+}
+
 const showInPanel = (taskId: string): void => useTaskPanel.setState({ taskId });
 const showAsScreen = (taskId: string): void => router.push(`/task/${taskId}`);
 

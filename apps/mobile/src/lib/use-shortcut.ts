@@ -1,19 +1,11 @@
 import { useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
 
-import { useOverlays } from "./overlays";
-
 function isShortcut(event: KeyboardEvent): boolean {
-  const isTyping = event.target instanceof Element && event.target.matches("input, textarea");
-  const isBehindDialog = useOverlays.getState().hosts.length > 0 || useOverlays.getState().question;
-  return !(
-    isTyping ||
-    isBehindDialog ||
-    event.repeat ||
-    event.ctrlKey ||
-    event.metaKey ||
-    event.altKey
-  );
+  if (event.defaultPrevented || event.repeat) return false;
+  if (event.ctrlKey || event.metaKey || event.altKey) return false;
+  if (event.target instanceof Element && event.target.matches("input, textarea")) return false;
+  return document.querySelector("dialog[open]") === null;
 }
 
 /** Runs `action` on a bare key press in the browser, unless a field or a dialog has the keyboard. */

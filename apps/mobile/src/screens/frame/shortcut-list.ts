@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-import { closeTaskPanel } from "@/lib/navigation";
+import { closeTaskPanel, goToTab } from "@/lib/navigation";
 import { takeToastAction, useOverlays } from "@/lib/overlays";
 
 import { TABS } from "./tabs";
@@ -15,12 +15,12 @@ export const HELP_KEY = "?";
 export const SHORTCUTS: readonly { key: string; label: string; run: () => void }[] = [
   { key: "N", label: "Add a task", run: () => router.push("/editor") },
   { key: "B", label: "Add several tasks", run: () => router.push("/brain-dump") },
-  { key: "/", label: "Search tasks", run: () => router.navigate("/tasks?search=1") },
+  { key: "/", label: "Search tasks", run: () => goToTab("/tasks?search=1") },
   { key: "Z", label: "Undo", run: undo },
   ...TABS.map(({ label, href }, index) => ({
     key: String(index + 1),
     label: `Go to ${label}`,
-    run: () => router.navigate(href),
+    run: () => goToTab(href),
   })),
   { key: "R", label: "Review the week", run: () => router.navigate("/review") },
   { key: "Escape", label: "Close a dialog or the task panel", run: closeTaskPanel },

@@ -1,4 +1,3 @@
-import { Readable } from "node:stream";
 import { setImmediate } from "node:timers/promises";
 
 import { buildApp, type AppOptions } from "@hourfern/api/app";
@@ -42,7 +41,7 @@ function fetchFrom(app: App): Fetch {
       stream.destroy();
       reply.raw.res.destroy();
     });
-    return new Response(reply.statusCode === 204 ? null : (Readable.toWeb(stream) as ReadableStream), {
+    return new Response(reply.statusCode === 204 ? null : stream, {
       status: reply.statusCode,
       headers: reply.headers as Record<string, string>,
     });

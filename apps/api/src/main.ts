@@ -19,6 +19,8 @@ async function serve(): Promise<void> {
   await app.listen({ port: config.PORT, host: config.LISTEN_ADDRESS });
 
   await new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+  // Calls under way may finish, but their connections are not kept alive after that.
+  setInterval(() => app.server.closeIdleConnections(), 100).unref();
   await app.close();
   await store.close();
 }

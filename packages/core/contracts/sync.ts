@@ -1,8 +1,6 @@
 import { z } from "zod";
 
-import { KINDS, parseInput, RECORD_SCHEMAS, type Change } from "../records";
-
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const MAX_PUSH_OPS = 500;
 export const MAX_PUSH_BYTES = 8 * MEGABYTE;
@@ -12,23 +10,6 @@ export const MAX_RECORD_BYTES = 2 * MEGABYTE;
 export const CHANGE_EVENT = "change";
 /** A stream carries a comment this often, so a longer silence means that it is dead. */
 export const HEARTBEAT_MS = 25_000;
-
-const opSchema = z.object(
-  {
-    kind: z.enum(KINDS, `kind must be one of ${KINDS.join(", ")}`),
-    record: z.custom<object>(
-      (record) => typeof record === "object" && record !== null,
-      "record must be an object",
-    ),
-  },
-  "An op must be an object with a kind and a record",
-);
-
-/** Checks one `{kind, record}` from the wire, or throws an `InputError` that names its fault. */
-export function readChange(op: unknown): Change {
-  const { kind, record } = parseInput(opSchema, op);
-  return { kind, record: parseInput(RECORD_SCHEMAS[kind], record) } as Change;
-}
 
 /** Left to `readChange`, one at a time, so that a bad record never stops the others. */
 export const wireChangeSchema = z.unknown();

@@ -1,4 +1,4 @@
-import { ERROR_STATUS, type ErrorAnswer } from "@hourfern/core/contracts";
+import { ERROR_STATUS, MEGABYTE, type ErrorAnswer } from "@hourfern/core/contracts";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
 import { StoreUnavailableError } from "../store";
@@ -7,7 +7,7 @@ import { ApiError } from "./api-error";
 const NOT_JSON = "The body must be a JSON object, sent as application/json.";
 
 function sizeOf(bytes: number): string {
-  return bytes < 1024 ** 2 ? `${bytes / 1024} kB` : `${bytes / 1024 ** 2} MB`;
+  return bytes < MEGABYTE ? `${bytes / 1024} kB` : `${bytes / MEGABYTE} MB`;
 }
 
 function explain(error: FastifyError, request: FastifyRequest): ErrorAnswer {
@@ -32,7 +32,11 @@ function explain(error: FastifyError, request: FastifyRequest): ErrorAnswer {
 }
 
 /** Gives every failure the contract's one shape. */
-export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
   const answer = explain(error, request);
   const status = ERROR_STATUS[answer.code];
   if (status >= 500) request.log.error({ err: error }, answer.message);

@@ -1,14 +1,18 @@
-import type { PullAnswer } from "@hourfern/core/contracts";
+import { MEGABYTE, type PullAnswer } from "@hourfern/core/contracts";
 import { toInstant } from "@hourfern/core/time";
 
 import type { Services } from "../services";
 import type { PageSize } from "../store";
 import { fromCursor, toCursor } from "./change-time";
 
-const PAGE: PageSize = { rows: 2000, bytes: 2 * 1024 * 1024 };
+const PAGE: PageSize = { rows: 2000, bytes: 2 * MEGABYTE };
 
 /** One `PullAnswer` as JSON. Records are stored as JSON text, and go out without being parsed. */
-export async function pull({ store, now }: Services, userId: string, cursor?: string): Promise<string> {
+export async function pull(
+  { store, now }: Services,
+  userId: string,
+  cursor?: string,
+): Promise<string> {
   const since = cursor ? fromCursor(cursor) : 0;
   const rows = await store.records.changedAfter(userId, since, PAGE);
   const changes = rows.map(({ json }) => json).join(",");

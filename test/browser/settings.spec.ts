@@ -3,7 +3,7 @@ import { expect, test } from "@playwright/test";
 import { aTask, recordsOf } from "../support/builders";
 import { expectAccessible, expectNothingClipped } from "./support/access";
 import { openApp, openTab } from "./support/app";
-import { block, blocks } from "./support/plan";
+import { block, blocks, centreOf } from "./support/plan";
 
 test("a change of zone keeps the windows' hours and replans", async ({ page }) => {
   const records = recordsOf({ settings: { timeZone: "Asia/Tokyo" }, tasks: [aTask()] });
@@ -57,4 +57,14 @@ test("About gives the version and credits the holiday data", async ({ page }) =>
 
   await page.getByRole("button", { name: "Back" }).click();
   await expect(page).toHaveTitle("Settings · Hourfern");
+});
+
+test("a tap beside a sheet closes it without pressing what lies behind", async ({ page }) => {
+  await openApp(page, { records: recordsOf(), path: "/settings/windows" });
+  const { x, y } = await centreOf(page.getByRole("button", { name: "Monday, Work" }));
+  await page.getByRole("button", { name: "Add", exact: true }).click();
+  await expect(page.getByRole("heading", { name: "New window" })).toBeVisible();
+  await page.touchscreen.tap(x, y);
+  await openTab(page, "Today");
+  await expect(page.getByRole("dialog")).toBeHidden();
 });

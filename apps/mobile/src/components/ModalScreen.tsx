@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "@/lib/use-layout";
 import { usePageTitle } from "@/lib/use-page-title";
@@ -25,17 +25,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The frame of a modal route: the whole screen on phones, and a dialog on wider screens. */
-export function ModalScreen({
-  title,
-  onClose,
-  action,
-  footer,
-  scroll = true,
-  children,
-}: Props): ReactNode {
-  usePageTitle(title);
-  const isFocused = useIsFocused();
+function Frame({ title, onClose, action, footer, scroll = true, children }: Props): ReactNode {
   const isPhone = useLayout() === "phone";
   const { top, bottom } = useSafeAreaInsets();
 
@@ -56,7 +46,7 @@ export function ModalScreen({
       {footer ? <View className="gap-2 px-[16px] pb-4 pt-2">{footer}</View> : null}
     </>
   );
-  const screen = (
+  return (
     <View className="flex-1" onAccessibilityEscape={onClose}>
       {isPhone ? (
         <View className="flex-1 bg-card" style={{ paddingTop: top, paddingBottom: bottom }}>
@@ -69,15 +59,26 @@ export function ModalScreen({
           </View>
         </Backdrop>
       )}
-      {isFocused && <OverlayHost />}
     </View>
   );
+}
 
-  // Phones present the route as a modal themselves. In the browser, a layer holds the focus.
-  if (Platform.OS !== "web") return screen;
+/** The frame of a modal route: the whole screen on phones, and a dialog on wider screens. */
+export function ModalScreen(props: Props): ReactNode {
+  usePageTitle(props.title);
+  const isFocused = useIsFocused();
+  const screen = (
+    <>
+      <Frame {...props} />
+      {isFocused && <OverlayHost />}
+    </>
+  );
+
+  // Phones present the route as a window of its own, which has its own safe area.
+  if (Platform.OS !== "web") return <SafeAreaProvider>{screen}</SafeAreaProvider>;
   return (
     isFocused && (
-      <Layer label={title} onClose={onClose}>
+      <Layer label={props.title} onClose={props.onClose}>
         {screen}
       </Layer>
     )

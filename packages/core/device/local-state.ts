@@ -8,6 +8,7 @@ export const localStateSchema = z.object({
   /** The device zone for which a switch was last offered. */
   zoneOffered: z.string().nullable().default(null),
   askedForReminders: z.boolean().default(false),
+  shortcutsOn: z.boolean().default(true),
   /** The id of this phone's DeviceEndpoint. */
   endpointId: z.string().nullable().default(null),
   /** The phone's calendars that count as busy: the phone's id for each, and our Calendar's id. */

@@ -9,21 +9,13 @@ import { byStart } from "./spans";
 
 const SETTLING_ROUNDS = 4;
 
-function holdsFor(
+/** The planned blocks that keep their place. */
+export function holdsFor(
   planned: readonly PlanBlock[],
   queue: readonly Job[],
   availability: Availability,
 ): readonly Slot[] {
   return afterGivingWay(holdsAmong(planned, queue, availability), queue, availability);
-}
-
-/** A layout of nothing but the blocks that keep their place. */
-export function heldLayout(
-  planned: readonly PlanBlock[],
-  queue: readonly Job[],
-  availability: Availability,
-): Layout {
-  return Layout.around(holdsFor(planned, queue, availability), availability);
 }
 
 /**
@@ -63,7 +55,8 @@ export function arrange(
   availability: Availability,
   protectDeadlines: boolean,
 ): Layout {
+  const holds = holdsFor(planned, queue, availability);
   return protectDeadlines
-    ? protectedLayout(holdsFor(planned, queue, availability), queue, availability)
-    : heldLayout(planned, queue, availability).placeAll(queue);
+    ? protectedLayout(holds, queue, availability)
+    : Layout.around(holds, availability).placeAll(queue);
 }

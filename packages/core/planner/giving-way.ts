@@ -6,10 +6,6 @@ import { overlaps, padded } from "./spans";
 
 const NEW_TASK_MS = 5 * MINUTE_MS;
 
-function isMovable({ held, end }: Slot, now: number): boolean {
-  return !held?.pinned && end > now;
-}
-
 function isNew({ task }: Job, now: number): boolean {
   // A task from a device whose clock runs a day fast must not count as new for a day.
   return Math.abs(now - Date.parse(task.createdAt)) < NEW_TASK_MS;
@@ -20,7 +16,7 @@ function outOfOrder(holds: readonly Slot[], availability: Availability): Slot | 
   const layout = Layout.around(holds, availability);
   return holds.find(
     (hold) =>
-      isMovable(hold, availability.now) &&
+      !hold.held?.pinned &&
       hold.job.awaits.some((awaited) => layout.finishOf(awaited) > hold.start),
   );
 }
@@ -33,7 +29,7 @@ function outscored(
 ): Slot | undefined {
   const { now, breakMs } = availability;
   const yielding = holds
-    .filter((hold) => isMovable(hold, now) && isNew(hold.job, now))
+    .filter(({ held, end, job }) => !held?.pinned && end > now && isNew(job, now))
     .sort((a, b) => b.job.score - a.job.score);
   return yielding.find((hold) => {
     const isHigher = (job: Job): boolean => job.score > hold.job.score;

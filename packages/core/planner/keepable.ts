@@ -40,6 +40,18 @@ function withJobAdded(held: Layout, order: readonly Job[], job: Job): readonly J
   return repaired(held, [...order, job].sort(byDeadline)) ?? repaired(held, [job, ...order], 1);
 }
 
+/** Whether `job` needs at least the room that `other` needs, with no more time to find it in. */
+function isAsHardAs(job: Job, other: Job, held: Layout): boolean {
+  return (
+    job.deadline <= other.deadline &&
+    job.earliest >= other.earliest &&
+    held.restMs(job) >= held.restMs(other) &&
+    job.task.context === other.task.context &&
+    (other.task.splittable || !job.task.splittable) &&
+    other.awaits.length === 0
+  );
+}
+
 /**
  * An order in which all of `kept` are on time, and with them each of `late` that can be added when
  * its turn comes.
@@ -52,11 +64,17 @@ export function keepableOrder(
   const slacks = slacksOf(held, [...kept, ...late]);
   for (const job of kept) for (const slack of slacks) slack.promise(job);
   let order = kept;
+  const givenUp: Job[] = [];
   for (const job of late) {
-    const longer = slacks.every((slack) => slack.allows(job)) && withJobAdded(held, order, job);
-    if (!longer) continue;
-    order = longer;
-    for (const slack of slacks) slack.promise(job);
+    if (!slacks.every((slack) => slack.allows(job))) continue;
+    if (givenUp.some((other) => isAsHardAs(job, other, held))) continue;
+    const longer = withJobAdded(held, order, job);
+    if (longer) {
+      order = longer;
+      for (const slack of slacks) slack.promise(job);
+    } else {
+      givenUp.push(job);
+    }
   }
   return order;
 }

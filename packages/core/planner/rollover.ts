@@ -1,10 +1,11 @@
 import { asEntered, type PlanBlock, type Records } from "../records";
 import { MINUTE_MS, toInstant } from "../time";
-import { heldLayout } from "./arrange";
+import { holdsFor } from "./arrange";
 import type { Availability } from "./availability";
 import { Layout } from "./layout";
 import type { Job } from "./queue";
 import { scoreParts } from "./score";
+import { spanOf } from "./spans";
 import { isOpen } from "./transitions";
 
 /** How long an unticked block waits for its tick when its task's deadline cannot wait a day. */
@@ -22,7 +23,7 @@ export function plannedBlocks(records: Records): PlanBlock[] {
 
 function waitingCostsDeadline(
   job: Job,
-  otherBlocks: readonly PlanBlock[],
+  planned: readonly PlanBlock[],
   queue: readonly Job[],
   availability: Availability,
 ): boolean {
@@ -31,7 +32,11 @@ function waitingCostsDeadline(
     layout.place(job, Math.max(from, job.earliest));
     return !layout.isAtRisk(job);
   };
-  const alone = Layout.around([], availability);
+  const stillToday = planned
+    .filter(({ taskId }) => taskId === job.task.id)
+    .map((held) => ({ ...spanOf(held), job, held }))
+    .filter(({ end }) => end > availability.now - TICK_GRACE_MS && end <= midnight);
+  const alone = Layout.around(stillToday, availability);
   if (!isMet(alone.copy(), midnight)) return isMet(alone, availability.now);
 
   // Its hours would do after midnight, but the tasks ahead of it by then may fill them.
@@ -39,7 +44,8 @@ function waitingCostsDeadline(
   const scoreThen = (other: Job): number =>
     Math.max(other.score, scoreParts(other.task, midnight, other.deadline).total);
   const aheadThen = ahead.filter((other) => scoreThen(other) >= scoreThen(job));
-  const held = heldLayout(otherBlocks, queue, availability);
+  const others = holdsFor(planned, queue, availability).filter((hold) => hold.job !== job);
+  const held = Layout.around([...others, ...stillToday], availability);
   return (
     !isMet(held.copy().placeAll(aheadThen), midnight) &&
     isMet(held.placeAll(ahead), availability.now)
@@ -59,8 +65,6 @@ export function missedAmong(
   return planned.filter((block) => {
     if (block.start < todayStart) return block.end <= endedBy;
     const job = block.end <= graceOverBy && queue.find(({ task }) => task.id === block.taskId);
-    if (!job || job.deadline >= horizon.end) return false;
-    const others = planned.filter(({ taskId }) => taskId !== block.taskId);
-    return waitingCostsDeadline(job, others, queue, availability);
+    return job && job.deadline < horizon.end && waitingCostsDeadline(job, planned, queue, availability);
   });
 }

@@ -1,5 +1,5 @@
 import { newId } from "@test/support/builders";
-import { HIGH, LOW, planning } from "@test/support/planning";
+import { HIGH, jan, LOW, planning } from "@test/support/planning";
 
 import { deleteTask, finishTask, updateTask } from ".";
 
@@ -18,6 +18,11 @@ test("an awaited task is planned early enough for the one that waits", () => {
 test("a held block moves behind a task that it is told to wait for", () => {
   const plan = planning({ A: {}, B: { id: b } }).onTask("A", updateTask, { afterTaskIds: [b] });
   expect(plan.lines).toEqual(["11 10:00–11:00 B", "11 11:00–12:00 A"]);
+});
+
+test("a block that has passed moves too when the task that it waits for was missed", () => {
+  const plan = planning({ A: { id: a }, B: { afterTaskIds: [a] } }, { now: jan(11, "16:00") });
+  expect(plan.at(jan(12, "11:00")).lines).toEqual(["12 11:00–12:00 A", "12 12:00–13:00 B"]);
 });
 
 test("a task that waits for an unscheduled one is listed too", () => {

@@ -3,6 +3,7 @@ import type { EditContext, Moment, Records } from "../records";
 import { canStartNow } from "../tasks";
 import { CANDIDATES, CANDIDATES_WHEN_OVERDUE, type Remedy } from "./candidates";
 import { jobIn } from "./decided";
+import { recordsInPlay } from "./in-play";
 
 const MAX_REMEDIES = 3;
 
@@ -21,7 +22,7 @@ export function remediesFor(
   context: EditContext,
   limit = MAX_REMEDIES,
 ): Remedy[] {
-  const current = replan(given, context);
+  const current = replan(recordsInPlay(given, context.now), context);
   const { records, outlook } = current;
   const job = jobIn(outlook, taskId);
   if (!job || !isInTrouble(current, taskId)) return [];
@@ -46,7 +47,7 @@ export function firstRemedy(records: Records, taskId: string, context: EditConte
 /** How many more deadlines would be met with "Protect deadlines" switched on. */
 export function savableDeadlines(given: Records, moment: Moment): number {
   if (given.settings.protectDeadlines) return 0;
-  const { records, outlook } = replan(given, moment);
+  const { records, outlook } = replan(recordsInPlay(given, moment.now), moment);
   const { queue, layout } = outlook.decision;
   const guarded = arrange(plannedBlocks(records), queue, layout.availability, true);
   return queue.filter((job) => layout.isAtRisk(job) && !guarded.isAtRisk(job)).length;

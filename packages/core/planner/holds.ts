@@ -67,7 +67,8 @@ function resized(
   if (!last || restMs === 0) return own;
 
   const restStandsAlone =
-    (splittable && restMs >= MIN_PART_MS) || own.some(({ held }) => held.pinned);
+    (splittable && Math.min(restMs, last.end - last.start) >= MIN_PART_MS) ||
+    own.some(({ held }) => held.pinned);
   const wasLengthened =
     last.held.taskDurationMin !== durationMin &&
     !planned.some((block) => block.taskId === id && block.start > last.held.start);

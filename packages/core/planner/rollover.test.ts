@@ -1,3 +1,4 @@
+import { mondayAppointment } from "@test/support/agenda";
 import { at, instant, windowsOn } from "@test/support/builders";
 import { HIGH, jan, LOW, planning } from "@test/support/planning";
 
@@ -70,6 +71,12 @@ describe("an unticked block", () => {
       B: { ...HIGH, durationMin: 480 },
     });
     expect(plan.at(jan(11, "11:30")).lines).toEqual(["11 11:30–12:30 A", "12 09:00–17:00 B"]);
+  });
+
+  test("waits if only its own part needs tomorrow, and that is in time", () => {
+    const task = { durationMin: 300, splittable: true, deadline: instant(jan(12, "10:00")) };
+    const plan = planning({ A: task }, { more: [mondayAppointment("Call", "11:00", "13:00")] });
+    expect(plan.at(jan(11, "11:30")).lines).toEqual(["11 10:00–11:00 A", "11 13:00–17:00 A"]);
   });
 
   test.each([

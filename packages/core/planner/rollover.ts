@@ -2,10 +2,11 @@ import { asEntered, type PlanBlock, type Records } from "../records";
 import { MINUTE_MS, toInstant } from "../time";
 import { holdsFor } from "./arrange";
 import type { Availability } from "./availability";
-import { Layout } from "./layout";
+import { HOLD_AHEAD_MS } from "./holds";
+import { Layout, type Slot } from "./layout";
 import type { Job } from "./queue";
 import { scoreParts } from "./score";
-import { spanOf } from "./spans";
+import { spanOf, type Span } from "./spans";
 import { isOpen } from "./transitions";
 
 /** How long an unticked block waits for its tick when its task's deadline cannot wait a day. */
@@ -21,50 +22,64 @@ export function plannedBlocks(records: Records): PlanBlock[] {
   });
 }
 
+function isPastGrace({ end }: Slot, now: number): boolean {
+  return end + TICK_GRACE_MS <= now;
+}
+
+/** Whether the task's unticked work would be on time if planned now, and late from midnight. */
 function waitingCostsDeadline(
   job: Job,
-  planned: readonly PlanBlock[],
+  holds: readonly Slot[],
   queue: readonly Job[],
   availability: Availability,
 ): boolean {
-  const midnight = availability.horizon.today.end;
+  const { now, horizon } = availability;
+  const midnight = horizon.today.end;
+  if (job.deadline >= horizon.end) return false;
   const isMet = (layout: Layout, from: number): boolean => {
     layout.place(job, Math.max(from, job.earliest));
     return !layout.isAtRisk(job);
   };
-  const stillToday = planned
-    .filter(({ taskId }) => taskId === job.task.id)
-    .map((held) => ({ ...spanOf(held), job, held }))
-    .filter(({ end }) => end > availability.now - TICK_GRACE_MS && end <= midnight);
-  const alone = Layout.around(stillToday, availability);
-  if (!isMet(alone.copy(), midnight)) return isMet(alone, availability.now);
+  const staying = holds.filter((hold) => hold.job !== job || !isPastGrace(hold, now));
+  const alone = Layout.around(
+    staying.filter((hold) => hold.job === job),
+    availability,
+  );
+  if (!isMet(alone.copy(), midnight)) return isMet(alone, now);
 
-  // Its hours would do after midnight, but the tasks ahead of it by then may fill them.
-  const ahead = queue.slice(0, queue.indexOf(job));
+  // Its hours would do after midnight, but the tasks that are ahead of it by then may fill them.
+  const ahead = queue.slice(0, job.rank);
   const scoreThen = (other: Job): number =>
     Math.max(other.score, scoreParts(other.task, midnight, other.deadline).total);
   const aheadThen = ahead.filter((other) => scoreThen(other) >= scoreThen(job));
-  const others = holdsFor(planned, queue, availability).filter((hold) => hold.job !== job);
-  const held = Layout.around([...others, ...stillToday], availability);
-  return (
-    !isMet(held.copy().placeAll(aheadThen), midnight) &&
-    isMet(held.placeAll(ahead), availability.now)
-  );
+  const held = Layout.around(staying, availability);
+  return !isMet(held.copy().placeAll(aheadThen), midnight) && isMet(held.placeAll(ahead), now);
 }
 
-/** The planned blocks that have become missed by now. */
+/** The planned blocks that become missed next. Without them, others may follow. */
 export function missedAmong(
   planned: readonly PlanBlock[],
   queue: readonly Job[],
   availability: Availability,
 ): PlanBlock[] {
   const { now, horizon } = availability;
-  const todayStart = toInstant(horizon.start);
-  const endedBy = toInstant(now);
-  const graceOverBy = toInstant(now - TICK_GRACE_MS);
-  return planned.filter((block) => {
-    if (block.start < todayStart) return block.end <= endedBy;
-    const job = block.end <= graceOverBy && queue.find(({ task }) => task.id === block.taskId);
-    return job && job.deadline < horizon.end && waitingCostsDeadline(job, planned, queue, availability);
+  const untilTonight = planned
+    .map((held) => ({ ...spanOf(held), held }))
+    .filter(({ start }) => start < horizon.today.end);
+  const isOver = ({ start, end }: Span): boolean => start < horizon.start && end <= now;
+  if (untilTonight.some(isOver)) return untilTonight.filter(isOver).map(({ held }) => held);
+
+  // A hold has the length that a changed duration gives its block.
+  const holds = holdsFor(planned, queue, availability);
+  return holds.flatMap((hold) => {
+    const { job } = hold;
+    const laterToday = untilTonight
+      .filter(({ held, start }) => held.taskId === job.task.id && start > now + HOLD_AHEAD_MS)
+      .map((part) => ({ ...part, job }));
+    const isMissed =
+      isOver(hold) ||
+      (isPastGrace(hold, now) &&
+        waitingCostsDeadline(job, [...holds, ...laterToday], queue, availability));
+    return isMissed && hold.held ? hold.held : [];
   });
 }

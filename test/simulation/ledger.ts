@@ -21,9 +21,17 @@ interface Write {
   seen: Write[];
   /** The server's change time once a push had brought it there. */
   arrivedAt: number;
+  /** It arrived, but the device could not tell, and wrote it again over a later version. */
+  rewritten?: boolean;
 }
 
 const valueIn = ({ record }: Change, field: string): unknown => Reflect.get(record, field);
+
+function haveSame(field: string, one: Change | undefined, other: Change): boolean {
+  return (
+    one !== undefined && isDeepStrictEqual(valueIn(shareable(one), field), valueIn(other, field))
+  );
+}
 
 function unreplaced(writes: Write[]): Write[] {
   return writes.filter((write) => !writes.some(({ seen }) => seen.includes(write)));
@@ -80,6 +88,15 @@ export class Ledger {
     const since = pulledUpTo(client.state());
     const keys = ops.map(keyOf);
     const carried = new Map(keys.map((key) => [key, this.writes.get(key) ?? []]));
+    for (const op of ops) {
+      const base = client.state().outbox.get(keyOf(op))?.base;
+      for (const write of carried.get(keyOf(op)) ?? []) {
+        if (!base || write.device !== device || write.arrivedAt > since) continue;
+        write.rewritten ||= changedFields(base, op).some(
+          (field) => write.fields.includes(field) && haveSame(field, op, write.change),
+        );
+      }
+    }
     const userId = client.state().local.sync.ownerId ?? "";
     const read = () => this.server.services.store.records.read(userId, keys);
     return async () => {
@@ -124,15 +141,16 @@ export class Ledger {
     // A record that a restore makes on two devices has no common base, and so merges whole.
     const rivals = writes.filter(({ fields, previous }) => fields.includes(field) || !previous);
     const last = rivals.at(-1) as Write;
-    const hasValueOf = (one: Change | undefined, other: Change): boolean =>
-      one !== undefined && isDeepStrictEqual(valueIn(shareable(one), field), valueIn(other, field));
     // The last write may lose only to a record that was edited later, or if it just took a change back.
     const mayLose =
       !this.clocksHeld ||
       writes.slice(writes.indexOf(last) + 1).some(({ seen }) => !seen.includes(last)) ||
-      rivals.some(({ previous }) => hasValueOf(previous, last.change));
-    const standing = mayLose ? unreplaced(rivals) : [last];
-    const isAllowed = standing.some(({ change }) => hasValueOf(change, final));
+      rivals.some(({ previous }) => haveSame(field, previous, last.change));
+    const standing = [
+      ...(mayLose ? unreplaced(rivals) : [last]),
+      ...rivals.filter(({ rewritten }) => rewritten),
+    ];
+    const isAllowed = standing.some(({ change }) => haveSame(field, change, final));
     assert(
       isAllowed || this.wasUsedUp(stored, final, field),
       `${keyOf(final)} lost an edit of ${field}: ${JSON.stringify(final.record)}`,

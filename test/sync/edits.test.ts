@@ -1,4 +1,4 @@
-import { changeSettings } from "@hourfern/core/records";
+import { changeSettings, type Task } from "@hourfern/core/records";
 import { deleteTask, finishTask, reopenTask, updateTask } from "@hourfern/core/tasks";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@hourfern/core/time";
 
@@ -146,6 +146,27 @@ describe("after a push whose answer was lost", () => {
     rename(tablet, "Once more");
     await expectEverywhere({ status: "open", title: "Once more" });
   });
+});
+
+it("keeps an edit whose push never arrived, although the other device did and undid a Done", async () => {
+  const { phone, tablet, id, rename, expectEverywhere } = await twoDevices();
+  rename(phone, "Renamed");
+  phone.link.carry = async (request, deliver) =>
+    opsIn(request).length > 0 ? "timeout" : deliver();
+  await syncInTurn(phone);
+  phone.link.carry = faithfully;
+  tablet.engine.edit(finishTask(id)).undo();
+  await expectEverywhere({ title: "Renamed", status: "open" });
+});
+
+it("gives a record back to its deletion when an edit tries to revive it", async () => {
+  const { phone, id, expectEverywhere } = await twoDevices();
+  const record = phone.task(id) as Task;
+  phone.engine.edit(deleteTask(id));
+  await syncInTurn(phone);
+  phone.engine.edit(() => [{ kind: "task", record }]);
+  await expectEverywhere({ deleted: true });
+  expect(phone.pushed().filter(({ kind }) => kind === "task")).toHaveLength(1);
 });
 
 describe("wrong clocks", () => {

@@ -1,7 +1,15 @@
 import { dequal } from "dequal";
 
 import type { Replanned } from "../planner";
-import { keyOf, lookUp, stampAfter, type Change, type Moment, type RecordKey } from "../records";
+import {
+  asEntered,
+  keyOf,
+  lookUp,
+  stampAfter,
+  type Change,
+  type Moment,
+  type RecordKey,
+} from "../records";
 import type { DeviceData, DevicePatch, Unsent } from "./data";
 
 /**
@@ -49,7 +57,9 @@ export function editPatch(
     if (dequal(previous, change.record)) return [];
     const userId = ownerOf(data, change);
     const updatedAt = stampAfter(previous?.updatedAt, moment);
-    return { kind: change.kind, record: { ...change.record, userId, updatedAt } } as Change;
+    // The replan works the rest out again, as it will on every device that pulls this version.
+    const entered = change.kind === "task" ? asEntered(change.record) : change.record;
+    return { kind: change.kind, record: { ...entered, userId, updatedAt } } as Change;
   });
   return { changes, outbox: queue(data, changes, () => false) };
 }

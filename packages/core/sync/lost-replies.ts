@@ -12,19 +12,17 @@ export function acknowledge(draft: Draft, key: RecordKey, sent: Change): void {
   else draft.queue(key, { base: sent, automatic: unsent.automatic });
 }
 
-/** The sent version itself, or a done block that has been taken back since and still has its tick. */
+/** The sent version itself, or a tick made here that has been taken back since. */
 function isTraceOf(sent: Change, theirs: Change | undefined): boolean {
-  if (sent.kind === "planBlock" && theirs?.kind === "planBlock" && sent.record.doneAt) {
-    return sent.record.doneAt === theirs.record.doneAt;
-  }
+  const tickedAt = sent.kind === "planBlock" && !sent.record.deleted && sent.record.doneAt;
+  if (tickedAt && theirs?.kind === "planBlock") return theirs.record.doneAt === tickedAt;
   return isSameVersion(theirs, sent);
 }
 
-/** A later version that carries all of the sent edit has seen it. */
-function buildsOnSent({ base, sent }: Unsent, theirs: Change): boolean {
-  if (!base || !sent) return false;
+/** A later version has seen the sent edit if it carries all of it, or if that made the record. */
+function buildsOn(base: Change | null, sent: Change, theirs: Change): boolean {
   const since = changedFields(sent, theirs);
-  return !changedFields(base, sent).some((field) => since.includes(field));
+  return base === null || !changedFields(base, sent).some((field) => since.includes(field));
 }
 
 /**
@@ -43,7 +41,7 @@ export function settleUnanswered(draft: Draft, pulled: ReadonlyMap<RecordKey, Ch
 
   for (const { key, unsent, sent, theirs } of unanswered) {
     const isBehind = theirs && compareVersions(theirs, sent) >= 0;
-    if (isBehind && (arrived || buildsOnSent(unsent, theirs))) acknowledge(draft, key, sent);
+    if (isBehind && (arrived || buildsOn(unsent.base, sent, theirs))) acknowledge(draft, key, sent);
     else draft.queue(key, { base: unsent.base, automatic: unsent.automatic });
   }
 }

@@ -49,7 +49,7 @@ export function DeviceGroup({ devices, onChanged }: Props): ReactNode {
               key={device.id}
               icon="tablet-portrait-outline"
               label={device.name}
-              hint={`Signed in ${dayOf(device.signedInAt)} · last used ${dayOf(device.lastSeenAt)}`}
+              hint={`Last used ${dayOf(device.lastSeenAt)}`}
               trailing={
                 <IconButton
                   icon="log-out-outline"

@@ -1,3 +1,4 @@
+import { leavePatch } from "@hourfern/core/sync";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -77,6 +78,14 @@ function SignedOutRows(): ReactNode {
         hint="Use the same plan on all your devices"
         onPress={() => router.push("/sign-in")}
       />
+      {sessionLost && (
+        <Row
+          icon="phone-portrait-outline"
+          tone="accent"
+          label="Stay signed out"
+          onPress={() => engine.transact((data) => leavePatch(data, { sessionLost: false }), null)}
+        />
+      )}
       {ownerId !== null && (
         <Row
           icon="trash-outline"

@@ -9,7 +9,7 @@ import { groupByUid, latestRevisions } from "./revisions";
 import type { IcalFile } from "./scan";
 import type { Zones } from "./zones";
 
-const MAX_BUSY_TIMES = 100_000;
+const MAX_OCCURRENCES = 100_000;
 
 export interface BusyInFile {
   times: BusyTime[];
@@ -28,10 +28,12 @@ export function* busyInFile(
   const groups = yield* stage(0.1, 0.2, groupByUid(file.events));
   const times: BusyTime[] = [];
   const unreadable: Entry[][] = [];
+  let occurrenceCount = 0;
 
   function collect(group: Entry[]): void {
     try {
       for (const occurrence of occurrencesNear(latestRevisions(group), zones, from, to)) {
+        occurrenceCount++;
         const { start, end } = spanOf(occurrence);
         if (end < start) throw new RangeError("An event ends before it starts");
         if (start >= to || end <= Math.max(from, start) || !isBusy(occurrence, owners)) continue;
@@ -41,8 +43,8 @@ export function* busyInFile(
       if (error instanceof InputError) throw error;
       unreadable.push(group);
     }
-    if (times.length > MAX_BUSY_TIMES) {
-      throw new InputError("The calendar has more than 100,000 busy times in the coming year.");
+    if (occurrenceCount > MAX_OCCURRENCES) {
+      throw new InputError("The calendar has more than 100,000 events in the coming year.");
     }
   }
 

@@ -18,7 +18,7 @@ export function isIcal(text: string): boolean {
 
 /** Each content line unfolded, with the share of the text that has been read. */
 function* contentLines(text: string): Generator<[line: string, share: number]> {
-  const lineEnd = /(?:\r*\n|\r(?![\r\n]))(?![ \t])|$/g;
+  const lineEnd = /(?:\r{0,2}\n|\r(?![\r\n]))(?![ \t])|$/g;
   for (let start = 0; start < text.length; start = lineEnd.lastIndex) {
     const end = lineEnd.exec(text)?.index;
     yield [

@@ -1,6 +1,7 @@
 import ICAL from "ical.js";
 import { findIana } from "windows-iana";
 
+import { cached } from "../cache";
 import { DAY_MS, epochAt, isTimeZone, MINUTE_MS, toInstant } from "../time";
 
 /** A wall-clock reading as milliseconds, as if the clock stood in UTC. */
@@ -10,15 +11,6 @@ export type Wall = number;
 export type Zone = (wall: Wall) => number;
 
 export const UTC: Zone = (wall) => wall;
-
-function cached<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const known = new Map<Key, Value>();
-  return (key) => {
-    const value = known.get(key) ?? compute(key);
-    known.set(key, value);
-    return value;
-  };
-}
 
 /** Asking for an offset is slow, so it is asked once a day, except on the days when it changes. */
 function zoneWith(offsetAt: (wall: Wall) => number): Zone {

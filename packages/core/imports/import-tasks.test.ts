@@ -1,6 +1,8 @@
 import { aTask, instant, momentAt, MONDAY_10, recordsOf } from "@test/support/builders";
 import { meeting, vcalendar } from "@test/support/ics";
 import { previewOf, skippedIn, withImport } from "@test/support/task-files";
+import fc from "fast-check";
+import Papa from "papaparse";
 
 import { toBackup } from "../backup";
 import { deletion, EMPTY_TASK_DRAFT, live, taskDraftSchema, withChanges } from "../records";
@@ -53,6 +55,25 @@ describe("an import", () => {
     const file = "Title,Due,Repeat\nA,2027-02-01,FREQ=DAILY;UNTIL=20270101\nB,,";
     expect(skippedIn(file)).toEqual(["Row 2: Repeat end must not be before the first date"]);
     expect(live(withImport(recordsOf(), file).task)).toMatchObject([{ title: "B" }]);
+  });
+
+  it("can add whatever its preview shows, however odd the cells", () => {
+    const cell = fc.oneof(
+      fc.string({ unit: "grapheme", maxLength: 150 }).map((text) => text.replaceAll("\uFFFD", "")),
+      fc.stringMatching(/^\d{1,4}[./:-]\d\d?([./-]\d{1,4})?([ T]\d\d:\d\d(Z|[+-]\d\d| pm)?)?$/),
+      fc.date({ noInvalidDate: true }).map((date) => date.toISOString()),
+      fc.double().map(String),
+      fc.constantFrom("9999-12-31", "29 Feb", "every 999 days", "FREQ=DAILY;UNTIL=0", "weekly", ""),
+    );
+    fc.assert(
+      fc.property(fc.array(cell, { minLength: 7, maxLength: 7 }), (cells) => {
+        const file = `Title,Notes,Due,Start,Duration,Importance,Repeat\nPlain\n${Papa.unparse([cells])}`;
+        const { tasks } = previewOf(file, { dateOrder: "dmy" });
+        const changes = importTasks(tasks, EMPTY_TASK_DRAFT)(recordsOf(), momentAt(MONDAY_10));
+        expect(changes.filter(({ kind }) => kind === "task")).toHaveLength(tasks.length);
+      }),
+      { seed: 1, numRuns: 300 },
+    );
   });
 
   it.each([

@@ -1,3 +1,4 @@
+import { cached } from "../cache";
 import {
   derivedId,
   InputError,
@@ -10,6 +11,7 @@ import { mapInSteps, stage, type Steps } from "../steps";
 import { addTasks } from "../tasks";
 import { asTitle, oneLine } from "../text";
 import { orderOf, type DayOrder } from "./cells/date-order";
+import { readWhen } from "./cells/dates";
 import type { Columns } from "./columns";
 import { fitTask } from "./fit-task";
 import { draftOf, importedKeys, usualDefaults, type KeyedTask } from "./import-tasks";
@@ -73,8 +75,9 @@ function sorter(
     const isPresent = present.has(numberContent(contentOf(task.draft)));
     if (imported.has(importKey)) return skip("Imported before");
     if (isPresent) return skip("Already among your tasks");
+    if (!task.draft.repeat) return task;
     try {
-      // A trial, so that one row that breaks a rule doesn't stop the others.
+      // A trial, so that a repeat that can't start doesn't stop the others.
       addTasks([draftOf(task, usualDefaults(file))])(records, {
         ...context,
         newId: () => importKey,
@@ -106,13 +109,9 @@ export function* previewImport(
   }
 
   const dateOrder = (dateInDoubt && choices.dateOrder) || order;
-  const reading = file.find({
-    now: context.now,
-    zone: records.settings.timeZone,
-    dateOrder,
-    columns,
-  });
-  const found = yield* stage(0, 0.5, reading);
+  const capture = { now: context.now, zone: records.settings.timeZone, dateOrder };
+  const when = cached((text: string) => readWhen(text, capture));
+  const found = yield* stage(0, 0.5, file.find({ ...capture, columns, when }));
   const items = yield* stage(0.5, 1, mapInSteps(found, sorter(file, records, context)));
   return {
     question: null,

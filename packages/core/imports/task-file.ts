@@ -2,6 +2,7 @@ import type { CaptureContext } from "../capture";
 import { InputError, type TaskDraft } from "../records";
 import type { Steps } from "../steps";
 import { oneLine } from "../text";
+import type { When } from "./cells/dates";
 import type { Columns } from "./columns";
 
 /** What a source says about a task. What it lacks is undefined. */
@@ -32,6 +33,8 @@ export const DELETED = "Deleted or cancelled";
 
 export interface ReadContext extends CaptureContext {
   columns: Columns;
+  /** Reads a cell as a date. Null if it is none, and undefined if it stands for "no date". */
+  when: (text: string) => When | null | undefined;
 }
 
 /** A file that has been recognised. Its tasks are read anew when the user changes a choice. */

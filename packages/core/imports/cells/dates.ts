@@ -1,12 +1,15 @@
 import { z } from "zod";
 
+import { cached } from "../../cache";
 import { readDate, type CaptureContext } from "../../capture";
+import type { TaskDraft } from "../../records";
 import {
   DATE_ONLY_DEADLINE,
   dateAt,
   DAY_MIN,
   DAY_MS,
   epochAt,
+  isTimeZone,
   MINUTE_MS,
   toInstant,
   toWallTime,
@@ -14,7 +17,6 @@ import {
   type IsoDate,
   type WallTime,
 } from "../../time";
-import type { SourceFields } from "../task-file";
 import { DAY_AND_MONTH } from "./date-order";
 
 /** A date as a source gives it. Without a zone of its own it is in the user's. */
@@ -23,6 +25,8 @@ export interface When {
   time: WallTime | null;
   zone?: string;
 }
+
+export const knownZone = cached((name: string) => (isTimeZone(name) ? name : undefined));
 
 export function whenAt(epochMs: number): When {
   const instant = toInstant(epochMs);
@@ -40,7 +44,7 @@ export function dateFields(
   start: When | undefined,
   due: When | undefined,
   zone: string,
-): SourceFields {
+): Partial<Pick<TaskDraft, "deadline" | "notBefore">> {
   const deadline = due && instantOf(due, DATE_ONLY_DEADLINE, zone);
   if (!start || (start.date === due?.date && start.time === due.time)) return { deadline };
   const notBefore = instantOf(start, "00:00", zone);
@@ -54,8 +58,11 @@ const TIME_OF_DAY =
 /** Spreadsheets count days from here, and show that count when a cell loses its date format. */
 const SERIAL_EPOCH = Date.parse("1899-12-30");
 const SERIAL_DATE = /^[3-6]\d{4}([.,]\d+)?$/;
-/** What Outlook writes for "none". */
-const NO_DATE = "4501-01-01";
+
+/** Outlook writes 4501 for "none", and databases 0001 or 9999. */
+export function isRealDate(date: IsoDate): boolean {
+  return date > "1901" && date < "3000";
+}
 
 /** Lists hold overdue tasks, so a date without a year may lie this far back. */
 const MAX_OVERDUE_MS = 90 * DAY_MS;
@@ -95,8 +102,8 @@ export function readWhen(text: string, context: CaptureContext): When | null | u
   }
   const [date, rest] = numericDate(text, context) ?? [];
   if (date === undefined || rest === undefined) return dateInWords(text, context);
-  if (date === NO_DATE) return undefined;
   if (!isoDate.safeParse(date).success) return null;
+  if (!isRealDate(date)) return undefined;
   if (rest === "") return { date, time: null };
 
   const [, hours, minutes, half, utc, offset] = TIME_OF_DAY.exec(rest) ?? [];

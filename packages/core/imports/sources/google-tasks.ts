@@ -3,7 +3,7 @@ import { z } from "zod";
 import { InputError } from "../../records";
 import { mapInSteps } from "../../steps";
 import { DAY_MS, toInstant } from "../../time";
-import { dateFields, readWhen } from "../cells/dates";
+import { dateFields } from "../cells/dates";
 import { contextNamedBy } from "../cells/keywords";
 import {
   checkItemCount,
@@ -49,7 +49,7 @@ function taskOf(
   if (deleted) return { place, title, reason: DELETED };
   if (status === "completed") return { place, title, reason: FINISHED };
   const { read, unread } = valueReader();
-  const day = read("Due", due, (instant) => readWhen(dateMeant(instant), context));
+  const day = read("Due", due, (instant) => context.when(dateMeant(instant)));
   const fields = { ...dateFields(undefined, day, context.zone), context: contextNamedBy(list) };
   return { place, title, notes, identity: id ? [id] : [title, notes, due], fields, unread };
 }

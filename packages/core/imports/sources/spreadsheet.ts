@@ -1,6 +1,6 @@
 import { readRepeat } from "../../capture";
 import { mapInSteps } from "../../steps";
-import { dateFields, readWhen, type When } from "../cells/dates";
+import { dateFields } from "../cells/dates";
 import { readMinutes } from "../cells/durations";
 import {
   contextNamedBy,
@@ -22,7 +22,7 @@ const TOTAL = /^((grand )?totals?|sum|summe|gesamt):?$/i;
 const FORMULA_GUARD = /^'(?=\s*[=+\-@＝＋－＠\t])/;
 
 function taskOf(row: Row, { header, rows }: Table, context: ReadContext): Found {
-  const { columns, zone } = context;
+  const { columns, zone, when } = context;
   const cell = (field: ColumnField): string =>
     cellAt(row, columns[field]).replace(FORMULA_GUARD, "");
   const item = { place: row.place, title: cell("title") };
@@ -32,7 +32,6 @@ function taskOf(row: Row, { header, rows }: Table, context: ReadContext): Found 
     return { ...item, reason: "A total, not a task" };
 
   const { read, unread } = valueReader();
-  const when = (text: string): When | null | undefined => readWhen(text, context);
   const due = read("Deadline", cell("deadline"), (day) =>
     when(`${day} ${cell("deadlineTime")}`.trim()),
   );

@@ -1,8 +1,8 @@
 import { dayMeant, UTC } from "../../ical";
 import type { Priority } from "../../records";
 import { mapInSteps } from "../../steps";
-import { dateAt, isTimeZone, wallTimeAt } from "../../time";
-import { dateFields, readWhen, whenAt, type When } from "../cells/dates";
+import { dateAt, wallTimeAt } from "../../time";
+import { dateFields, knownZone, whenAt, type When } from "../cells/dates";
 import { contextNamedBy, readYesOrNo } from "../cells/keywords";
 import { readRrule } from "../cells/rrule";
 import { cellsByName, hasColumns, type Table } from "../table";
@@ -18,7 +18,7 @@ import {
 type Cell = (name: string) => string;
 
 const PRIORITIES: Partial<Record<number, Priority>> = { 1: "low", 3: "medium", 5: "high" };
-const INSTANT = /^(\d{4}-\d\d-\d\d)[T ]([\d:.]+)(?:Z|([+-]\d\d):?(\d\d))$/;
+const INSTANT = /^(2\d{3}-\d\d-\d\d)[T ]([\d:.]+)(?:Z|([+-]\d\d):?(\d\d))$/;
 
 export function isTickTick(table: Table): boolean {
   return hasColumns(table, "listname", "title", "status", "isallday");
@@ -27,11 +27,11 @@ export function isTickTick(table: Table): boolean {
 function readInstant(text: string, cell: Cell, context: ReadContext): When | null | undefined {
   const [, date, time, hours = "+00", minutes = "00"] = INSTANT.exec(text) ?? [];
   // A spreadsheet that saved the file again may have written the date its own way.
-  if (date === undefined) return readWhen(text, context);
+  if (date === undefined) return context.when(text);
   const epochMs = Date.parse(`${date}T${time}${hours}:${minutes}`);
   if (Number.isNaN(epochMs)) return null;
 
-  const zone = isTimeZone(cell("timezone")) ? cell("timezone") : undefined;
+  const zone = knownZone(cell("timezone"));
   if (readYesOrNo(cell("isallday"))) {
     const day = zone
       ? dateAt(epochMs, zone)

@@ -12,7 +12,7 @@ import {
 import type { RepeatRule } from "../../records";
 import { occurrenceDates } from "../../repeats";
 import { addDays, DAY_MS, daysBetween, type IsoDate } from "../../time";
-import { dateFields, whenAt, type When } from "../cells/dates";
+import { dateFields, isRealDate, whenAt, type When } from "../cells/dates";
 import { readRrule } from "../cells/rrule";
 import { valueReader, type FoundTask, type ReadContext, type SourceFields } from "../task-file";
 
@@ -49,7 +49,8 @@ export function todoDates(
     timesOf(todo, "DUE", zones);
 
   function datesAfter(days: number): SourceFields {
-    const when = (time: IcalTime): When => {
+    const when = (time: IcalTime): When | undefined => {
+      if (!isRealDate(dateOf(time))) return undefined;
       const moved = { ...time, wall: time.wall + days * DAY_MS };
       return time.isDate ? { date: dateOf(moved), time: null } : whenAt(epochOf(moved, zones.home));
     };

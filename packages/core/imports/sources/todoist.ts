@@ -2,8 +2,8 @@ import { readSchedule } from "../../capture";
 import { MAX_DURATION_MIN, type RepeatRule } from "../../records";
 import { occurrenceDates } from "../../repeats";
 import { mapInSteps } from "../../steps";
-import { addDays, dateAt, isTimeZone } from "../../time";
-import { dateFields, readWhen, type When } from "../cells/dates";
+import { addDays, dateAt } from "../../time";
+import { dateFields, knownZone, type When } from "../cells/dates";
 import { readMinutes } from "../cells/durations";
 import { readPriority } from "../cells/keywords";
 import { cellsByName, hasColumns, type Row, type Table } from "../table";
@@ -20,7 +20,7 @@ function readDue(
   text: string,
   context: ReadContext,
 ): (When & { repeat?: RepeatRule }) | null | undefined {
-  const once = readWhen(text, context);
+  const once = context.when(text);
   const schedule = once === null ? readSchedule(text, context) : null;
   if (!schedule?.repeat) return once;
   const { repeat, time } = schedule;
@@ -49,10 +49,10 @@ export function todoistFile(table: Table): TaskFile {
     if (typeOf(row) !== "task") return { ...item, reason: "Not a task" };
 
     const { read, unread } = valueReader();
-    const zone = cell("timezone") && isTimeZone(cell("timezone")) ? cell("timezone") : context.zone;
-    const due = read("Date", cell("date"), (text) => readDue(text, { ...context, zone }));
+    const zone = knownZone(cell("timezone"));
+    const due = read("Date", cell("date"), (text) => readDue(text, context));
     const planned = due && { zone, ...due };
-    const deadline = read("Deadline", cell("deadline"), (text) => readWhen(text, context));
+    const deadline = read("Deadline", cell("deadline"), context.when);
     const unitMin = /^day/i.test(cell("durationunit")) ? MAX_DURATION_MIN : 1;
     const priority = Number(cell("priority")) === NO_PRIORITY ? "" : cell("priority");
     return {

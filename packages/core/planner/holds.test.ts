@@ -111,6 +111,11 @@ describe("a changed duration", () => {
     expect(plan.onTask("A", updateTask, { durationMin: 90 }).lines).toEqual(["12 09:00–10:30 A"]);
   });
 
+  test("places the task anew if its held block would be a stub", () => {
+    const plan = planning({ A: { durationMin: 10, splittable: true } }, { now: jan(11, "16:50") });
+    expect(plan.onTask("A", updateTask, { durationMin: 90 }).lines).toEqual(["12 09:00–10:30 A"]);
+  });
+
   test("shrinks a held part rather than leave a stub", () => {
     const plan = planning({ A: { splittable: true } }, { now: jan(11, "16:00") });
     plan.at(jan(11, "16:10")).onTask("A", updateTask, { durationMin: 70 });

@@ -78,7 +78,8 @@ function resized(
   if (restStandsAlone) return own;
 
   const endLeavingPart = last.end - (MIN_PART_MS - restMs);
-  const canShrink = splittable && endLeavingPart - last.start >= MIN_PART_MS;
+  const canShrink =
+    splittable && restMs < MIN_PART_MS && endLeavingPart - last.start >= MIN_PART_MS;
   return canShrink ? [...own.slice(0, -1), { ...last, end: endLeavingPart }] : [];
 }
 

@@ -29,9 +29,9 @@ export interface Outlook {
 export interface Replanned {
   /** The records with `changes`, `derived` and `dropped` applied. */
   records: Records;
-  /** Stamped, and to be synced: the plan if it differs, missed blocks, new instances of repeats. */
+  /** Stamped, and to be synced: the plan if it differs, missed blocks, tasks with no work left. */
   changes: Change[];
-  /** Saved, but never synced and with `updatedAt` untouched: new `atRisk` and `rescheduleCount`. */
+  /** Saved, but neither stamped nor synced: `atRisk`, `rescheduleCount`, instances of repeats. */
   derived: Change[];
   /** Records that only this device has and that are no longer needed. */
   dropped: RecordKey[];

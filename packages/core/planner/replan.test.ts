@@ -2,7 +2,7 @@ import { at, instant, MONDAY_10 } from "@test/support/builders";
 import { HIGH, jan, planning } from "@test/support/planning";
 
 import { replan } from ".";
-import { deletion, live, repeatRuleSchema } from "../records";
+import { deletion, live, repeatRuleSchema, withChanges } from "../records";
 import { finishBlock } from "../tasks";
 import { HOUR_MS } from "../time";
 
@@ -54,6 +54,16 @@ test("a repeat's instance beyond the horizon is not listed as unscheduled", () =
   plan.onBlock("A", finishBlock);
   expect(live(plan.records.task).map(({ status }) => status)).toEqual(["done", "open"]);
   expect([plan.lines, plan.unscheduled]).toEqual([[], []]);
+});
+
+test("an instance that other devices worked off is saved as done when it is first made here", () => {
+  const plan = planning({}).add("A", { repeat: repeatRuleSchema.parse({ unit: "week" }) });
+  const block = plan.onBlock("A", finishBlock).block("A");
+  const ticked = { kind: "planBlock", record: { ...block, state: "done" } } as const;
+  const synced = withChanges(plan.records, [ticked], [`task:${block.taskId}`]);
+  const { changes, derived, dropped } = replan(synced, plan.context);
+  const saved = withChanges(synced, [...changes, ...derived], dropped);
+  expect(saved.task.get(block.taskId)?.status).toBe("done");
 });
 
 describe("two devices that each tick a block of one task", () => {

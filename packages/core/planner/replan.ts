@@ -7,6 +7,7 @@ import {
   type Edit,
   type EditContext,
   type Moment,
+  type PlanBlock,
   type Records,
 } from "../records";
 import { dueInstances } from "../repeats";
@@ -19,6 +20,7 @@ import type { Replanned } from "./outlook";
 import { queueOf } from "./queue";
 import { missedAmong, plannedBlocks } from "./rollover";
 import { finished, intoHistory } from "./transitions";
+import { Writes } from "./writes";
 
 function stamped(records: Records, changes: readonly Change[], moment: Moment): Change[] {
   return changes.map((change) => {
@@ -39,40 +41,34 @@ function usedUp(records: Records, progress: ReadonlyMap<string, Progress>, now: 
 export function replan(given: Records, moment: Moment): Replanned {
   const availability = availabilityOf(given, moment);
   const { today, lastDate } = availability.horizon;
-  const { derived: instances, dropped } = dueInstances(given, moment, today.date, lastDate);
+  const writes = new Writes(given);
 
-  let records = withChanges(given, instances, dropped);
-  const changes: Change[] = [];
-  const write = (written: readonly Change[]): void => {
-    records = withChanges(records, written);
-    changes.push(...written);
-  };
+  let progress: Map<string, Progress>;
+  let finishing: Change[];
+  // Finishing an instance of a repeat may call for the next one.
+  do {
+    writes.derive(dueInstances(writes.records, moment, today.date, lastDate));
+    progress = progressByTask(writes.records);
+    finishing = usedUp(writes.records, progress, moment.now);
+    writes.change(stamped(writes.records, finishing, moment));
+  } while (finishing.length > 0);
 
-  const progress = progressByTask(records);
-  write(stamped(records, usedUp(records, progress, moment.now), moment));
+  const queue = queueOf(writes.records, progress, moment.now);
+  let planned: PlanBlock[];
+  let missed: PlanBlock[];
+  do {
+    planned = plannedBlocks(writes.records);
+    missed = missedAmong(planned, queue, availability);
+    writes.change(stamped(writes.records, intoHistory(missed, { state: "missed" }), moment));
+  } while (missed.length > 0);
 
-  const queue = queueOf(records, progress, moment.now);
-  let planned = plannedBlocks(records);
-  // Work that comes back takes room, which may leave another deadline unable to wait.
-  for (;;) {
-    const missed = missedAmong(planned, queue, availability);
-    if (missed.length === 0) break;
-    write(stamped(records, intoHistory(missed, { state: "missed" }), moment));
-    planned = plannedBlocks(records);
-  }
+  const layout = arrange(planned, queue, availability, given.settings.protectDeadlines);
+  const plan = planOf(layout, writes.records, planned, moment);
+  if (plan !== given.plan) writes.change([{ kind: "plan", record: plan }]);
+  writes.derive({ derived: derivedChanges(writes.records, layout, queue), dropped: [] });
 
-  const layout = arrange(planned, queue, availability, records.settings.protectDeadlines);
-  const plan = planOf(layout, records, planned, moment);
-  if (plan !== records.plan) write([{ kind: "plan", record: plan }]);
-
-  const findings = derivedChanges(records, layout, queue);
-  return {
-    records: withChanges(records, findings),
-    changes,
-    derived: [...instances, ...findings],
-    dropped,
-    outlook: outlookOf(layout, queue),
-  };
+  const { records, changes, derived, dropped } = writes;
+  return { records, changes, derived, dropped, outlook: outlookOf(layout, queue) };
 }
 
 /** The records with an edit stamped and put in, and not yet replanned. */

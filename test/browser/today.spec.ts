@@ -79,6 +79,20 @@ test("+15 min pushes the next block on, and Done for today can be taken back", a
   await expect(blocks(page)).toHaveText([/Invoice/, /Report/, /Report/, /Dentist/]);
 });
 
+test("rows that faded in behind another screen show on Today, and only there", async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: "no-preference" });
+  await openApp(page, { records });
+  await block(page, "Part 1 of 2").click();
+  await button(page, "Start now").click();
+  await moveClock(page, "2027-01-11 10:01");
+  await button(page, "Back").click();
+  await expect(blocks(page).first()).toHaveText(/Now.*Report/);
+  await expect(block(page, "Invoice")).toBeVisible();
+
+  await openTab(page, "Settings");
+  await expect(block(page, "Invoice")).toHaveCount(0);
+});
+
 test("unticked blocks wait under Still open from earlier until Plan again", async ({ page }) => {
   await openApp(page, { records });
   await moveClock(page, "2027-01-11 13:30");

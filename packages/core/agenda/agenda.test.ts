@@ -66,6 +66,14 @@ describe("today's agenda", () => {
     expect(agenda.comesNext?.start).toBe(at("2027-01-18 09:00"));
   });
 
+  it("does not complain of a task that is meant for next month", () => {
+    const tasks = [
+      aTask({ notBefore: instant("2027-02-15 00:00") }),
+      aTask({ context: "private", durationMin: 240 }),
+    ];
+    expect(todayAgenda(viewAt(recordsOf({ tasks }))).withoutRoom).toBe(1);
+  });
+
   it("counts no work hours as free after Done for today", () => {
     const view = viewAt(monday, "2027-01-11 11:00", finishWorkForToday());
     expect(todayAgenda(view).day.load.free).toEqual({ work: 0, private: 150 });

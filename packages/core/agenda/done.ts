@@ -11,7 +11,7 @@ export interface DoneEntry {
   doneAt: Instant;
 }
 
-/** What was ticked since `since`, whichever day it was planned for, in the order of the ticks. */
+/** What was ticked since `since`, whichever day it was planned for, the latest first. */
 export function doneSince(records: Records, since: number): DoneEntry[] {
   const from = toInstant(since);
   const done: DoneEntry[] = [];
@@ -29,5 +29,5 @@ export function doneSince(records: Records, since: number): DoneEntry[] {
       done.push({ key: part.id, task, part, doneAt });
     }
   }
-  return done.sort((a, b) => Date.parse(a.doneAt) - Date.parse(b.doneAt));
+  return done.sort((a, b) => Date.parse(b.doneAt) - Date.parse(a.doneAt));
 }

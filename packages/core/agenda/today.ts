@@ -29,6 +29,8 @@ export interface TodayAgenda {
   comesNext: BlockEntry | null;
   /** Whether "Done for today" has work to move on, or has closed hours that could still be used. */
   work: "ahead" | "closed" | "none";
+  /** Unscheduled tasks, apart from those that are not meant to start yet. */
+  withoutRoom: number;
 }
 
 /** New blocks start on the next five-minute mark, and should not wait for it to become current. */
@@ -62,6 +64,13 @@ function workLeft(
   return open.some(({ task, end }) => task.context === "work" && end > now) ? "ahead" : "none";
 }
 
+function countWithoutRoom({ records, outlook, now }: PlanView): number {
+  return outlook.unscheduled.filter(({ taskId }) => {
+    const notBefore = records.task.get(taskId)?.notBefore;
+    return !notBefore || Date.parse(notBefore) <= now;
+  }).length;
+}
+
 export function todayAgenda(view: PlanView): TodayAgenda {
   const { records, outlook, now } = view;
   const [today] = outlook.days;
@@ -80,6 +89,7 @@ export function todayAgenda(view: PlanView): TodayAgenda {
     done: doneSince(records, day.start),
     open,
     work: workLeft(view, day, open),
+    withoutRoom: countWithoutRoom(view),
     comesNext: first ? null : (plannedEntries(records).find((entry) => entry.end > now) ?? null),
   };
 }

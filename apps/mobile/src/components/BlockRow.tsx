@@ -8,7 +8,7 @@ import { useTaskActions } from "@/state/task-actions";
 import { AppText } from "./AppText";
 import { Badge, ContextChip, RiskBadge } from "./Badge";
 import { BlockSwipes } from "./BlockSwipes";
-import { IconButton } from "./IconButton";
+import { Button } from "./Button";
 import { useUnlessSwiping } from "./SwipeActions";
 import { TaskCard } from "./TaskCard";
 
@@ -35,10 +35,10 @@ function NotNowButton({ entry }: BlockProps): ReactElement {
   const actions = useTaskActions();
   const unlessSwiping = useUnlessSwiping();
   return (
-    <IconButton
-      icon="time-outline"
-      tone="quiet"
-      label={`Not now: ${entry.task.title}`}
+    <Button
+      variant="plain"
+      label="Not now"
+      aria-label={`Not now: ${entry.task.title}`}
       onPress={unlessSwiping(() => actions.notNow(entry))}
       className="mr-2"
     />

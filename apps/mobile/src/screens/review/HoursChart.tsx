@@ -12,10 +12,10 @@ import { fonts, textSizes } from "@/theme";
 import { LegendItem } from "./LegendItem";
 import { Panel } from "./Panel";
 
-const HEIGHT = 148;
-/** Keeps the top and bottom labels inside the drawing. */
-const INSET = 8;
+const HEIGHT = 164;
+const PLOT = { top: 8, bottom: 140 };
 const AXIS_WIDTH = 30;
+const MARK = { fontFamily: fonts.regular, fontSize: textSizes.caption[0] };
 
 interface Scale {
   markedHours: number[];
@@ -26,7 +26,7 @@ function scaleFor(days: readonly ReviewDay[]): Scale {
   const step = Math.max(1, ...days.map((day) => Math.ceil(day.plannedMin / 120)));
   return {
     markedHours: [0, step, 2 * step],
-    yOf: (minutes) => HEIGHT - INSET - ((HEIGHT - 2 * INSET) * minutes) / (step * 120),
+    yOf: (minutes) => PLOT.bottom - ((PLOT.bottom - PLOT.top) * minutes) / (step * 120),
   };
 }
 
@@ -57,7 +57,7 @@ function DayBar({
       accessible
       role="img"
       aria-label={`${format.longDate(day.date)}: ${formatDuration(day.doneMin)} done of ${formatDuration(day.plannedMin)} planned`}
-      className="flex-1 items-center"
+      className="flex-1"
     >
       <Svg width="100%" height={HEIGHT}>
         {markedHours.map((hours) => (
@@ -72,15 +72,17 @@ function DayBar({
         ))}
         {bar(day.plannedMin, colors.tint, colors.outline)}
         {bar(day.doneMin, colors.accent, colors.accent)}
+        <Text
+          {...MARK}
+          x="50%"
+          y={HEIGHT - 4}
+          textAnchor="middle"
+          fill={colors.quiet}
+          {...(isToday && { fill: colors.accent, fontFamily: fonts.bold })}
+        >
+          {format.weekday(weekdayOf(day.date))}
+        </Text>
       </Svg>
-      <AppText
-        variant="caption"
-        tone={isToday ? "accent" : "quiet"}
-        weight={isToday ? "bold" : "regular"}
-        className="max-w-full text-center"
-      >
-        {format.weekday(weekdayOf(day.date))}
-      </AppText>
     </View>
   );
 }
@@ -94,13 +96,7 @@ export function HoursChart({ week }: { week: WeekReview }): ReactElement {
         <View aria-hidden>
           <Svg width={AXIS_WIDTH} height={HEIGHT}>
             {scale.markedHours.map((hours) => (
-              <Text
-                key={hours}
-                y={scale.yOf(hours * 60) + 4}
-                fill={colors.quiet}
-                fontFamily={fonts.regular}
-                fontSize={textSizes.caption[0]}
-              >
+              <Text key={hours} y={scale.yOf(hours * 60) + 4} fill={colors.quiet} {...MARK}>
                 {`${hours} h`}
               </Text>
             ))}

@@ -3,10 +3,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Row } from "@/components/Row";
+import { ShortList } from "@/components/ShortList";
 import { useOpenTask } from "@/lib/navigation";
 
 import { Panel } from "./Panel";
-import { ShortList } from "./ShortList";
 
 export function MissedDeadlines({ tasks }: { tasks: readonly Task[] }): ReactNode {
   const openTask = useOpenTask();

@@ -6,11 +6,11 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
+import { ShortList } from "@/components/ShortList";
 import { TaskHeadline } from "@/components/TaskHeadline";
 import { useTaskActions } from "@/state/task-actions";
 
 import { Panel } from "./Panel";
-import { ShortList } from "./ShortList";
 
 function SlippingRow({ task, canSplit, longerMin }: SlippingTask): ReactElement {
   const actions = useTaskActions();

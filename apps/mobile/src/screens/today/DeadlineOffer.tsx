@@ -1,9 +1,10 @@
 import { savableDeadlines } from "@hourfern/core/advice";
 import { changeSettings, type Records } from "@hourfern/core/records";
-import { useDeferredValue, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { Row } from "@/components/Row";
 import { countOf } from "@/lib/labels";
+import { useSettled } from "@/lib/use-settled";
 import { useRuntime } from "@/state/runtime-context";
 import { useTaskActions } from "@/state/task-actions";
 
@@ -13,8 +14,8 @@ export function DeadlineOffer({ records }: { records: Records }): ReactNode {
   const { engine } = useRuntime();
   const actions = useTaskActions();
   // The count takes a trial replan, for which no tap should wait.
-  const settled = useDeferredValue(records);
-  const count = savableDeadlines(settled, engine.context());
+  const settled = useSettled(records);
+  const count = settled ? savableDeadlines(settled, engine.context()) : 0;
   if (count === 0 || records.settings.protectDeadlines) return null;
   return (
     <Gliding>

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from "react";
 import { AppText } from "@/components/AppText";
 import { ContextChip } from "@/components/Badge";
 import { SectionHeading } from "@/components/SectionHeading";
+import { ShortList } from "@/components/ShortList";
 import { TaskCard } from "@/components/TaskCard";
 import { useFormat } from "@/lib/use-format";
 import { useTaskActions } from "@/state/task-actions";
@@ -46,12 +47,15 @@ export function DoneSection({ entries }: { entries: readonly DoneEntry[] }): Rea
           onToggle={() => setExpanded(!expanded)}
         />
       </Gliding>
-      {expanded &&
-        entries.map((entry) => (
-          <Gliding key={entry.key}>
-            <DoneRow entry={entry} />
-          </Gliding>
-        ))}
+      {expanded && (
+        <ShortList items={entries} atFirst={10}>
+          {(entry) => (
+            <Gliding key={entry.key}>
+              <DoneRow entry={entry} />
+            </Gliding>
+          )}
+        </ShortList>
+      )}
     </>
   );
 }

@@ -71,7 +71,7 @@ function NowButtons({ entry }: { entry: BlockEntry }): ReactElement {
         label="Done"
         icon="checkmark"
         onPress={unlessSwiping(() => actions.finishBlock(entry))}
-        className="grow-[100] basis-28"
+        className="grow-[2] basis-28"
       />
       <View className="max-w-full grow flex-row flex-wrap gap-2">
         <Button

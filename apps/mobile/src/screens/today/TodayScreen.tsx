@@ -46,16 +46,16 @@ export function TodayScreen(): ReactElement {
       <OfflineBanner />
       <DayProgress agenda={agenda} />
       <LayoutAnimationConfig skipEntering>
-        <DeadlineOffer records={view.records} />
         {current && (
           <Gliding key={current.key}>
             <NowCard entry={current} now={view.now} />
           </Gliding>
         )}
+        <DeadlineOffer records={view.records} />
         <EarlierSection entries={agenda.earlier} />
         <AgendaSection title="Next" entries={agenda.next} />
         <NothingAhead agenda={agenda} />
-        <UnscheduledLink count={view.outlook.unscheduled.length} />
+        <UnscheduledLink count={agenda.withoutRoom} />
         <DoneSection entries={agenda.done} />
         <WorkdayEnd work={agenda.work} />
       </LayoutAnimationConfig>

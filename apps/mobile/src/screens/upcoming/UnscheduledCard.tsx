@@ -2,13 +2,14 @@ import { firstRemedy, whyUnscheduled } from "@hourfern/core/advice";
 import type { Unscheduled } from "@hourfern/core/planner";
 import type { Task } from "@hourfern/core/records";
 import { router } from "expo-router";
-import { useDeferredValue, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { TaskHeadline } from "@/components/TaskHeadline";
+import { useSettled } from "@/lib/use-settled";
 import { useEngineState, useRuntime } from "@/state/runtime-context";
 import { useTaskActions } from "@/state/task-actions";
 
@@ -17,21 +18,28 @@ const REASONS: Record<Unscheduled["reason"], string> = {
   "horizon full": "Horizon full.",
 };
 
-function RemedyButton({ task }: { task: Task }): ReactNode {
+/** Finding the remedy takes trial replans, so a card that only scrolls past never does it. */
+function RemedyButtons({ task }: { task: Task }): ReactNode {
   const { engine } = useRuntime();
   const actions = useTaskActions();
-  const records = useDeferredValue(
-    useEngineState((state) => state.records),
-    null,
-  );
-  const remedy = records && firstRemedy(records, task.id, engine.context());
-  if (!remedy) return null;
+  const records = useSettled(useEngineState((state) => state.records));
+  if (!records) return null;
+  const remedy = firstRemedy(records, task.id, engine.context());
   return (
-    <Button
-      variant="secondary"
-      label={remedy.label}
-      onPress={() => actions.move(task, remedy.edit)}
-    />
+    <>
+      {remedy && (
+        <Button
+          variant="secondary"
+          label={remedy.label}
+          onPress={() => actions.move(task, remedy.edit)}
+        />
+      )}
+      <Button
+        variant="secondary"
+        label="Edit windows"
+        onPress={() => router.push("/settings/windows", { withAnchor: true })}
+      />
+    </>
   );
 }
 
@@ -45,13 +53,8 @@ export function UnscheduledCard({ task, rest }: { task: Task; rest: Unscheduled 
         </AppText>{" "}
         {why}
       </TaskHeadline>
-      <View className="flex-row flex-wrap gap-2">
-        <RemedyButton key={task.id} task={task} />
-        <Button
-          variant="secondary"
-          label="Edit windows"
-          onPress={() => router.push("/settings/windows", { withAnchor: true })}
-        />
+      <View className="min-h-[44px] flex-row flex-wrap gap-2">
+        <RemedyButtons key={task.id} task={task} />
       </View>
     </Card>
   );

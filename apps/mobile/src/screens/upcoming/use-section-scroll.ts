@@ -45,7 +45,7 @@ export function useSectionScroll(items: readonly Item[], first: string): Section
       onViewableItemsChanged: ({ viewableItems }) => {
         const sections = viewableItems.map(({ item }) => item.section);
         setShown((before) => {
-          const [top = before.section] = sections;
+          const top = sections[0] ?? before.section;
           const stays = before.chosen ? sections.includes(before.section) : top === before.section;
           return stays ? before : { section: top, chosen: false };
         });

@@ -1,7 +1,7 @@
 import { partLabel, type BlockEntry, type BusyEntry } from "@hourfern/core/agenda";
 import type { Span } from "@hourfern/core/planner";
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText, type Tone } from "@/components/AppText";
 import { Tappable } from "@/components/Tappable";
@@ -10,6 +10,7 @@ import { useOpenTask, useSelectedTaskId } from "@/lib/navigation";
 import { useBusyText } from "@/lib/use-busy-text";
 import { useFormat } from "@/lib/use-format";
 import { useLayout } from "@/lib/use-layout";
+import { useTextScale } from "@/lib/use-text-scale";
 import { textSizes } from "@/theme";
 
 const SURFACES = { work: "border-work bg-work-tint", private: "border-private bg-private-tint" };
@@ -27,8 +28,8 @@ interface TileTextProps {
 
 /** As much as the height allows: the title first, then the warning, then the time. */
 function TileText({ title, span, tone, atRisk = false, height }: TileTextProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const lines = Math.floor((height - TILE_PADDING) / (LINE_HEIGHT * fontScale)) - (atRisk ? 1 : 0);
+  const textScale = useTextScale();
+  const lines = Math.floor((height - TILE_PADDING) / (LINE_HEIGHT * textScale)) - (atRisk ? 1 : 0);
   const showsTime = span && lines > 2;
   const format = useFormat();
   const fitsRange = useLayout() === "split" && !format.hour12;

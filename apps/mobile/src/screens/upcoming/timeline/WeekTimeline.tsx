@@ -1,12 +1,13 @@
 import { plannedEntries, type DayAgenda, type PlanView } from "@hourfern/core/agenda";
 import { weekdayOf } from "@hourfern/core/time";
 import type { ReactElement } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { dayOffName, dayOfMonth } from "@/lib/day-text";
 import { useFormat } from "@/lib/use-format";
+import { useTextScale } from "@/lib/use-text-scale";
 
 import { HourLines } from "./HourLines";
 import { TimelineColumn } from "./TimelineColumn";
@@ -44,8 +45,8 @@ export function WeekTimeline({
   days: readonly DayAgenda[];
 }): ReactElement {
   const { zone, hour12 } = useFormat();
-  const { fontScale } = useWindowDimensions();
-  const { columns, axis } = layOutWeek(days, plannedEntries(view.records), zone, fontScale);
+  const textScale = useTextScale();
+  const { columns, axis } = layOutWeek(days, plannedEntries(view.records), zone, textScale);
   const besideHours = `flex-row gap-1 ${hour12 ? "ml-12" : "ml-7"}`;
   return (
     <Card padded={false} className="mx-[16px] mb-[16px] shrink overflow-hidden">

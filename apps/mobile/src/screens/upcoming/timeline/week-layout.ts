@@ -64,7 +64,7 @@ export function layOutWeek(
   days: readonly DayAgenda[],
   blocks: readonly BlockEntry[],
   zone: string,
-  fontScale: number,
+  textScale: number,
 ): { columns: DayColumn[]; axis: Axis } {
   const columns = days.map((day) => layOutDay(day, blocks, zone));
   const placed = columns.flatMap((column) => column.placed);
@@ -73,7 +73,7 @@ export function layOutWeek(
     [...columns.flatMap((column) => column.windows), ...timed],
     timed.map((item) => ({
       ...item,
-      minHeight: MIN_HEIGHT[item.entry.kind] * Math.max(fontScale, 1),
+      minHeight: MIN_HEIGHT[item.entry.kind] * Math.max(textScale, 1),
     })),
   );
   return { columns, axis };

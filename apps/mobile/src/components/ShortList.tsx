@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from "react";
 
-import { Button } from "@/components/Button";
+import { Button } from "./Button";
 
-const AT_FIRST = 3;
 const MORE = 10;
 
 interface ShortListProps<T> {
   items: readonly T[];
+  atFirst?: number;
   children: (item: T) => ReactElement;
 }
 
 /** The first few of what may be hundreds, and more on request. */
-export function ShortList<T>({ items, children }: ShortListProps<T>): ReactElement {
-  const [shown, setShown] = useState(AT_FIRST);
+export function ShortList<T>({ items, atFirst = 3, children }: ShortListProps<T>): ReactElement {
+  const [shown, setShown] = useState(atFirst);
   const more = Math.min(items.length - shown, MORE);
   return (
     <>

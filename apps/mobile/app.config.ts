@@ -5,6 +5,7 @@ import type { ExpoConfig } from "expo/config";
 import type { WithAndroidWidgetsParams } from "react-native-android-widget";
 
 import { version } from "./package.json";
+import { withDataBackup } from "./plugins/with-data-backup";
 import { withStorageLimit } from "./plugins/with-storage-limit";
 import { palettes } from "./src/theme";
 import { APP_SCHEME, WIDGET_NAMES } from "./src/widgets/names";
@@ -106,7 +107,7 @@ const config: ExpoConfig = {
         remindersPermission: false,
       },
     ],
-    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     "expo-localization",
     "@bacons/apple-targets",
     ["react-native-android-widget", androidWidgets],
@@ -115,5 +116,4 @@ const config: ExpoConfig = {
   extra: { apiUrl: process.env.HOURFERN_API_URL || undefined, appGroup },
 };
 
-// This is a cap and takes no room by itself. Ten years of heavy use stay well under it.
-export default withStorageLimit(config, { megabytes: 512 });
+export default withStorageLimit(withDataBackup(config), { megabytes: 512 });

@@ -31,6 +31,7 @@ export function checkIosProject(project: string): void {
   const info = read("ios/Hourfern/Info.plist");
   assert.match(info, /<string>processing<\/string>/, "The background mode is missing");
   assert.match(info, /backgroundtask\.processing/, "The background task isn't permitted");
+  assert.match(info, /ExcludeFromBackup<\/key>\s*<false/, "Backups leave the tasks out");
   assert.deepEqual(info.match(/NS\w+UsageDescription/g)?.sort(), PERMISSIONS);
   console.log("The iOS project has its widget target, app group, background mode and permissions");
 }

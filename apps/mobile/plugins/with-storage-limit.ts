@@ -1,6 +1,6 @@
 import { AndroidConfig, withGradleProperties, type ConfigPlugin } from "expo/config-plugins";
 
-/** Raises the cap on AsyncStorage's database, which is 6 MB on Android. */
+/** Raises the cap on AsyncStorage's database, which is 6 MB on Android. A cap takes no room. */
 export const withStorageLimit: ConfigPlugin<{ megabytes: number }> = (config, { megabytes }) =>
   withGradleProperties(config, (mod) => {
     mod.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(

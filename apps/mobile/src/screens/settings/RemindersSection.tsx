@@ -43,6 +43,7 @@ export function RemindersSection(): ReactNode {
           <ChoiceChips
             label="Reminder lead time"
             options={LEAD_OPTIONS}
+            fill={false}
             value={settings.reminderLeadMin}
             onChange={(reminderLeadMin) => engine.edit(changeSettings({ reminderLeadMin }))}
           />
@@ -52,7 +53,7 @@ export function RemindersSection(): ReactNode {
         <ToggleRow
           icon="sunny-outline"
           label="Morning summary"
-          hint="Your day at a glance, as its first window opens"
+          hint="The plan, as your hours begin"
           value={settings.morningSummary}
           onChange={(morningSummary) => engine.edit(changeSettings({ morningSummary }))}
         />

@@ -36,6 +36,10 @@ export function checkAndroidProject(project: string): void {
     "Storage is capped too low",
   );
   assert.match(manifest, /Rules="@xml\/data_extraction_rules"/, "The backup rules are not ours");
-  assert.match(read("app/src/main/res/xml/data_extraction_rules.xml"), /RKStorage/, "Backups leave the tasks out");
+  assert.match(
+    read("app/src/main/res/xml/data_extraction_rules.xml"),
+    /RKStorage/,
+    "Backups leave the tasks out",
+  );
   console.log("The Android project has its widget receivers, permissions and storage limit");
 }

@@ -40,7 +40,9 @@ async function watchNotifications(
 const shownIn = (page: Page): Promise<string[]> =>
   page.evaluate(() => window.shown.map(({ title, body }) => `${title}: ${body}`));
 
-test("a 14:00 block's reminder fires once at 13:50, and a click opens the task", async ({ page }) => {
+test("a 14:00 block's reminder fires once at 13:50, and a click opens the task", async ({
+  page,
+}) => {
   const tasks = [
     aTask({ notBefore: instant("2027-01-11 14:00") }),
     aTask({ title: "Call the printer", notBefore: instant("2027-01-11 16:00") }),

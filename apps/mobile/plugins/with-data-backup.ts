@@ -1,7 +1,14 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import { AndroidConfig, withAndroidManifest, withDangerousMod, withInfoPlist, withPlugins, type ConfigPlugin } from "expo/config-plugins";
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withInfoPlist,
+  withPlugins,
+  type ConfigPlugin,
+} from "expo/config-plugins";
 
 // Naming one file leaves out all others, the session token's among them.
 const TASKS_ONLY = '<include domain="database" path="RKStorage"/>';

@@ -21,7 +21,9 @@ test("the background refresh after midnight rolls over, replans and rewrites the
   expect(await tasks.runRefresh()).toBe(BackgroundTaskResult.Success);
 
   expect([...night.state().records.planBlock.values()]).toMatchObject([{ state: "missed" }]);
-  expect(notifications.pending()).toMatchObject([{ trigger: { timestamp: at("2027-01-12 08:50") } }]);
+  expect(notifications.pending()).toMatchObject([
+    { trigger: { timestamp: at("2027-01-12 08:50") } },
+  ]);
   expect(notifications.state.onShow.size).toBe(0);
   // Read back as of Monday, so that only what the task saved can show a reschedule.
   expect(await storedTask(night, "2027-01-11 12:00")).toMatchObject({ rescheduleCount: 1 });

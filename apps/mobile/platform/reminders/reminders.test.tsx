@@ -9,14 +9,19 @@ const isAndroid = Platform.OS === "android";
 const invoice = aTask({ notBefore: instant("2027-01-11 14:00") });
 const records = recordsOf({ tasks: [invoice] });
 
-const pendingTimes = (): number[] => notifications.pending().map(({ trigger }) => trigger.timestamp);
+const pendingTimes = (): number[] =>
+  notifications.pending().map(({ trigger }) => trigger.timestamp);
 
 test("a 14:00 block gives a 13:50 trigger with the task's title", async () => {
   await openPhoneApp({ records });
   expect(notifications.pending()).toMatchObject([
     {
       content: { title: "Draft invoice", body: "Starts in 10 min · 14:00–15:00" },
-      trigger: { type: "date", timestamp: Date.parse("2027-01-11T13:50+01:00"), channelId: "blocks" },
+      trigger: {
+        type: "date",
+        timestamp: Date.parse("2027-01-11T13:50+01:00"),
+        channelId: "blocks",
+      },
     },
   ]);
   expect([...notifications.state.channels.keys()]).toEqual(isAndroid ? ["blocks", "summary"] : []);
@@ -32,10 +37,14 @@ test.each([
 });
 
 test("20 overlapping replans and a restart leave the soonest 60, each once", async () => {
-  const tasks = Array.from({ length: 70 }, (_, index) => aTask({ title: `Task ${index}`, durationMin: 30 }));
+  const tasks = Array.from({ length: 70 }, (_, index) =>
+    aTask({ title: `Task ${index}`, durationMin: 30 }),
+  );
   const app = await openPhoneApp({ records: recordsOf({ tasks }) });
   for (let index = 0; index < 20; index++) {
-    app.engine.edit(addTasks([{ ...EMPTY_TASK_DRAFT, title: `Urgent ${index}`, priority: "high" }]));
+    app.engine.edit(
+      addTasks([{ ...EMPTY_TASK_DRAFT, title: `Urgent ${index}`, priority: "high" }]),
+    );
     // Each replan meets the rescheduling of an earlier one at another point.
     for (let step = 0; step < index * 7; step++) await Promise.resolve();
   }
@@ -49,7 +58,9 @@ test("20 overlapping replans and a restart leave the soonest 60, each once", asy
     .filter(([, time]) => time > restarted.clock.now())
     .slice(0, 60);
   expect(expected).toHaveLength(60);
-  expect(notifications.pending().map(({ content, trigger }) => [content.title, trigger.timestamp])).toEqual(expected);
+  expect(
+    notifications.pending().map(({ content, trigger }) => [content.title, trigger.timestamp]),
+  ).toEqual(expected);
 });
 
 test("an edit waits for no reminder, and reschedules only the one that it changed", async () => {
@@ -87,23 +98,32 @@ test("switching notifications off cancels them all", async () => {
 
 test("the morning summary has its own channel and no buttons", async () => {
   const settings = { morningSummary: true };
-  await openPhoneApp({ at: "2027-01-11 07:00", records: recordsOf({ settings, tasks: [invoice] }) });
+  await openPhoneApp({
+    at: "2027-01-11 07:00",
+    records: recordsOf({ settings, tasks: [invoice] }),
+  });
   const [summary] = notifications.pending();
-  expect(summary?.trigger).toMatchObject({ timestamp: at("2027-01-11 09:00"), channelId: "summary" });
+  expect(summary?.trigger).toMatchObject({
+    timestamp: at("2027-01-11 09:00"),
+    channelId: "summary",
+  });
   expect(summary?.content.categoryIdentifier).toBeUndefined();
 });
 
 test.each([
   ["granted", 1],
   ["denied", 0],
-] as const)("nothing prompts by itself, and the user's answer %s is followed", async (answer, count) => {
-  Object.assign(notifications.state, { permission: "undetermined", answer });
-  const { reminders } = await openPhoneApp({ records });
-  expect(reminders.store.getState().permission).toBe("undetermined");
-  await reminders.requestPermission();
-  expect(reminders.store.getState().permission).toBe(answer);
-  expect(notifications.pending()).toHaveLength(count);
-});
+] as const)(
+  "nothing prompts by itself, and the user's answer %s is followed",
+  async (answer, count) => {
+    Object.assign(notifications.state, { permission: "undetermined", answer });
+    const { reminders } = await openPhoneApp({ records });
+    expect(reminders.store.getState().permission).toBe("undetermined");
+    await reminders.requestPermission();
+    expect(reminders.store.getState().permission).toBe(answer);
+    expect(notifications.pending()).toHaveLength(count);
+  },
+);
 
 test("a phone describes itself without Firebase", async () => {
   const { services } = await openPhoneApp({ records });
@@ -124,7 +144,10 @@ test("Android alone leads to the exact alarm setting, and sets its alarms anew a
   jest.spyOn(Platform, "Version", "get").mockReturnValue(34);
   const { reminders } = await openPhoneApp({ records });
   await reminders.allowExactAlarms();
-  const request = ["android.settings.REQUEST_SCHEDULE_EXACT_ALARM", { data: "package:app.hourfern" }];
+  const request = [
+    "android.settings.REQUEST_SCHEDULE_EXACT_ALARM",
+    { data: "package:app.hourfern" },
+  ];
   expect(startActivity.mock.calls).toEqual(isAndroid ? [request] : []);
   expect(notifications.state.timesArmed).toBe(isAndroid ? 2 : 1);
 });

@@ -31,7 +31,9 @@ test("completing a task in the app updates the widgets", async () => {
   app.engine.edit(finishTask(report.id));
   await app.settled();
   expect(read("small")).toBe("Next | Printer | 10:00–11:00 | Work");
-  expect(read("medium")).toBe("Today | 2 left | Printer | 10:00 | Work | Dentist | 18:00 | Private");
+  expect(read("medium")).toBe(
+    "Today | 2 left | Printer | 10:00 | Work | Dentist | 18:00 | Private",
+  );
 });
 
 test("clearing the data leaves both widgets all clear", async () => {
@@ -55,7 +57,10 @@ test("a tick finishes the task and ends its reminder without opening the app", a
   await launcher.click("medium", launcher.control("medium", "Mark Printer done"));
 
   expect(read("medium")).toBe("Today | 2 left | Report | 10:00 | Work | Dentist | 18:00 | Private");
-  expect(notifications.pending().map(({ content }) => content.title)).toEqual(["Dentist", "Slides"]);
+  expect(notifications.pending().map(({ content }) => content.title)).toEqual([
+    "Dentist",
+    "Slides",
+  ]);
   const reopened = await closed.restartAt("2027-01-11 10:30");
   await reopened.settled();
   expect(reopened.state().records.task.get(printer.id)?.status).toBe("done");
@@ -72,6 +77,9 @@ test("a tap opens Today, and the plus opens the editor", async () => {
 test("each widget comes in light and dark, and with its text for a screen reader", async () => {
   await openPhoneApp({ records });
   const { light, dark } = launcher.drawingOf("small");
-  expect([light.props.backgroundColor, dark.props.backgroundColor]).toEqual([palettes.light.card, palettes.dark.card]);
+  expect([light.props.backgroundColor, dark.props.backgroundColor]).toEqual([
+    palettes.light.card,
+    palettes.dark.card,
+  ]);
   expect(light.props.accessibilityLabel).toBe("Next: Report, 10:00–11:00, work");
 });

@@ -55,7 +55,10 @@ test("a task ticked on Monday is not planned again by Tuesday's background run",
   tickFirstTask();
   const night = await monday.restartAt("2027-01-12 03:00");
   await tasks.runRefresh();
-  expect(night.state().records.task.get(report.id)).toMatchObject({ completedAt: instant(TICKED), rescheduleCount: 0 });
+  expect(night.state().records.task.get(report.id)).toMatchObject({
+    completedAt: instant(TICKED),
+    rescheduleCount: 0,
+  });
   expect(titlesAt("2027-01-12 07:00")).toEqual(["Printer", "Dentist"]);
 });
 

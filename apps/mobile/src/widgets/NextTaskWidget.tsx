@@ -14,11 +14,7 @@ import {
   type WidgetProps,
 } from "./parts";
 
-export function NextTaskWidget({
-  colors,
-  content,
-  compact,
-}: WidgetProps): ReactElement {
+export function NextTaskWidget({ colors, content, compact }: WidgetProps): ReactElement {
   const [task] = content.tasks;
   if (!task) {
     return (
@@ -34,7 +30,13 @@ export function NextTaskWidget({
       label={`${heading}: ${task.title}, ${task.timeRange}, ${task.context}`}
     >
       <FlexWidget
-        style={{ flex: 1, height: 0, width: "match_parent", paddingHorizontal: 10, paddingTop: compact ? 4 : 10 }}
+        style={{
+          flex: 1,
+          height: 0,
+          width: "match_parent",
+          paddingHorizontal: 10,
+          paddingTop: compact ? 4 : 10,
+        }}
       >
         {!compact && <QuietText colors={colors} text={heading} />}
         <TextWidget

@@ -28,7 +28,12 @@ function AddLink({ colors, compact }: Omit<WidgetProps, "content">): ReactElemen
     <FlexWidget
       {...linkTo("/editor")}
       accessibilityLabel="Add a task"
-      style={{ ...CENTRED, width: TOUCH_TARGET, height: compact ? size : TOUCH_TARGET, marginHorizontal: 5 }}
+      style={{
+        ...CENTRED,
+        width: TOUCH_TARGET,
+        height: compact ? size : TOUCH_TARGET,
+        marginHorizontal: 5,
+      }}
     >
       <FlexWidget
         style={{

@@ -1,8 +1,7 @@
 import { finishShownBlock, stillPlanned } from "@hourfern/core/reminders";
-import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
-import { useOpenTask } from "@/lib/navigation";
+import { goToTab, useOpenTask } from "@/lib/navigation";
 import type { ReminderResponse } from "@/services/reminders";
 import { useRuntime } from "@/state/runtime-context";
 import { useTaskActions } from "@/state/task-actions";
@@ -14,7 +13,7 @@ export function useReminderResponses(): void {
   const openTask = useOpenTask();
 
   const answer = useEffectEvent(({ action, block }: ReminderResponse): void => {
-    if (!block) return router.navigate("/");
+    if (!block) return goToTab("/");
     if (action === "open") return openTask(block.taskId);
 
     const { records } = engine.store.getState();

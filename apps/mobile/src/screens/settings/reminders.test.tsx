@@ -13,14 +13,20 @@ import { createReminderService } from "../../../platform/reminders";
 const invoice = aTask({ notBefore: instant("2027-01-11 14:00") });
 const records = recordsOf({ tasks: [invoice] });
 
-const press = (role: "button" | "radio" | "switch" | "checkbox", name: string | RegExp): Promise<void> =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const press = (
+  role: "button" | "radio" | "switch" | "checkbox",
+  name: string | RegExp,
+): Promise<void> => act(async () => fireEvent.press(screen.getByRole(role, { name })));
 
 describe("with the recording services", () => {
   test("a 14:00 block reminds at 13:50, and follows the lead time and the switch", async () => {
     const { reminders } = (await renderApp({ records, path: "/settings" })).doubles;
     const expectPending = (times: string[]): Promise<void> =>
-      waitFor(() => expect(reminders.pending).toMatchObject(times.map((time) => ({ title: "Draft invoice", at: at(`2027-01-11 ${time}`) }))));
+      waitFor(() =>
+        expect(reminders.pending).toMatchObject(
+          times.map((time) => ({ title: "Draft invoice", at: at(`2027-01-11 ${time}`) })),
+        ),
+      );
     await expectPending(["13:50"]);
     await press("radio", "30 min");
     await expectPending(["13:30"]);
@@ -44,9 +50,12 @@ describe("with the recording services", () => {
   });
 
   test("the widget has today's three tasks, and a tick on Today updates it", async () => {
-    const tasks = ["Report", "Printer", "Dentist"].map((title, index) => aTask({ title, importance: 5 - index }));
+    const tasks = ["Report", "Printer", "Dentist"].map((title, index) =>
+      aTask({ title, importance: 5 - index }),
+    );
     const { widgets } = (await renderApp({ records: recordsOf({ tasks }) })).doubles;
-    const titles = (): string[] => widgetContentAt(widgets.snapshot, at(MONDAY_10)).tasks.map(({ title }) => title);
+    const titles = (): string[] =>
+      widgetContentAt(widgets.snapshot, at(MONDAY_10)).tasks.map(({ title }) => title);
     await waitFor(() => expect(titles()).toEqual(["Report", "Printer", "Dentist"]));
     await press("checkbox", /Printer/);
     await waitFor(() => expect(titles()).toEqual(["Report", "Dentist"]));
@@ -85,12 +94,19 @@ describe("a reminder that starts the app", () => {
   test("moves the task and its reminder on with Not now", async () => {
     await startBy("Not now");
     await screen.findByText(/“Draft invoice” moved to today/);
-    await waitFor(() => expect(notifications.pending()).toMatchObject([{ trigger: { timestamp: at("2027-01-11 14:50") } }]));
+    await waitFor(() =>
+      expect(notifications.pending()).toMatchObject([
+        { trigger: { timestamp: at("2027-01-11 14:50") } },
+      ]),
+    );
   });
 
   test("still finishes the task when Done is pressed the next morning", async () => {
     const { state } = await startBy("Done", "2027-01-12 07:00");
     await screen.findByText("“Draft invoice” ticked off");
-    expect(state().records.task.get(invoice.id)).toMatchObject({ status: "done", rescheduleCount: 0 });
+    expect(state().records.task.get(invoice.id)).toMatchObject({
+      status: "done",
+      rescheduleCount: 0,
+    });
   });
 });

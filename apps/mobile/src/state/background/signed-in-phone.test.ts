@@ -17,7 +17,10 @@ const newHousehold = households();
 const invoice = aTask({ notBefore: instant("2027-01-11 14:00") });
 const IPHONE = { platform: "ios", pushToken: "token", endpointRef: "iPhone 15" } as const;
 
-async function launch(services: Partial<Services>, pushToken: string = IPHONE.pushToken): Promise<Device> {
+async function launch(
+  services: Partial<Services>,
+  pushToken: string = IPHONE.pushToken,
+): Promise<Device> {
   const phone = await createDevice({ records: recordsOf({ tasks: [invoice] }), services });
   phone.doubles.reminders.endpoint = { ...IPHONE, pushToken };
   await phone.engine.open();
@@ -36,7 +39,8 @@ async function signedInPhone(): Promise<{ phone: Device; home: Household }> {
   return { phone, home };
 }
 
-const endpointsIn = async (home: Household): Promise<unknown[]> => live((await home.stored()).deviceEndpoint);
+const endpointsIn = async (home: Household): Promise<unknown[]> =>
+  live((await home.stored()).deviceEndpoint);
 
 test("a task finished on another device stops reminding after a background refresh", async () => {
   const { phone, home } = await signedInPhone();
@@ -84,13 +88,16 @@ describe("the phone's endpoint", () => {
     expect(await endpointsIn(home)).toMatchObject([{ pushToken }]);
   });
 
-  test.each(["keep", "clear"] as const)("goes with a sign-out (%s), and comes back with a sign-in", async (data) => {
-    const { phone, home } = await signedInPhone();
-    await phone.account.signOut(data);
-    expect(await endpointsIn(home)).toEqual([]);
-    await signIn(phone, home);
-    expect(await endpointsIn(home)).toMatchObject([IPHONE]);
-  });
+  test.each(["keep", "clear"] as const)(
+    "goes with a sign-out (%s), and comes back with a sign-in",
+    async (data) => {
+      const { phone, home } = await signedInPhone();
+      await phone.account.signOut(data);
+      expect(await endpointsIn(home)).toEqual([]);
+      await signIn(phone, home);
+      expect(await endpointsIn(home)).toMatchObject([IPHONE]);
+    },
+  );
 
   test("goes with the account, as do the reminders and the widget's tasks", async () => {
     const { phone } = await signedInPhone();

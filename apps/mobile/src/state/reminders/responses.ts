@@ -16,7 +16,8 @@ export interface Responses {
 
 export function createResponses(engine: Engine, service: ReminderService): Responses {
   const waiting: ReminderResponse[] = [];
-  let screens: Listener | undefined;
+  // A link can put a second set of tabs over the first. Only the one in front answers.
+  const listeners = new Set<Listener>();
 
   async function answerUnseen({ action, block }: ReminderResponse): Promise<void> {
     if (!block) return;
@@ -26,6 +27,7 @@ export function createResponses(engine: Engine, service: ReminderService): Respo
   }
 
   service.onResponse((response) => {
+    const screens = [...listeners].at(-1);
     if (screens) screens(response);
     else if (response.opensApp) waiting.push(response);
     else answerUnseen(response).catch(warnOf("Answering a reminder"));
@@ -34,9 +36,9 @@ export function createResponses(engine: Engine, service: ReminderService): Respo
   return {
     answerUnseen,
     onResponse(listener) {
-      screens = listener;
+      listeners.add(listener);
       waiting.splice(0).forEach(listener);
-      return () => (screens = undefined);
+      return () => void listeners.delete(listener);
     },
   };
 }

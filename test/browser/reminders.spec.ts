@@ -66,7 +66,7 @@ test("a 14:00 block's reminder fires once at 13:50, and a click opens the task",
 test("permission is asked for with a reason, once the first task is planned", async ({ page }) => {
   await watchNotifications(page, "default", "granted");
   await openApp(page, { records: recordsOf() });
-  const reason = page.getByText("Hourfern reminds you 10 min before each task");
+  const reason = page.getByText("Hourfern reminds you 10 minutes before each task");
   await expect(reason).toBeHidden();
 
   await addTask(page, { title: "Book the dentist", context: "private" });

@@ -5,6 +5,9 @@ import type { ClockService } from "@/services/clock";
 
 import { BLOCK_CATEGORY, BLOCK_CHANNEL, SUMMARY_CHANNEL } from "./setup";
 
+/** iOS throws for a time that has passed when the call reaches it. */
+const ARMING_MS = 1000;
+
 interface Scheduler {
   /** Calls the system only for the reminders that differ from what it holds. */
   replace(reminders: readonly Reminder[]): Promise<void>;
@@ -47,8 +50,7 @@ export function createScheduler(clock: ClockService): Scheduler {
       for (const id of toCancel) await Notifications.cancelScheduledNotificationAsync(id);
       for (const reminder of wanted) {
         const isArmed = held.pending.includes(reminder.id) && armed.has(reminder.id);
-        // iOS refuses a time that has passed, be it by a millisecond.
-        if (!isArmed && reminder.at > clock.now()) await arm(reminder);
+        if (!isArmed && reminder.at > clock.now() + ARMING_MS) await arm(reminder);
       }
       armed = new Set(wanted.map(({ id }) => id));
     },

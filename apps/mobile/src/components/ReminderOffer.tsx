@@ -7,7 +7,7 @@ import { Button } from "./Button";
 import { Notice } from "./Notice";
 
 /** Gives the reason for the system's prompt, once there is a planned task to remind of. */
-export function ReminderOffer({ className }: { className?: string }): ReactNode {
+export function ReminderOffer(): ReactNode {
   const { engine, reminders } = useRuntime();
   const canAsk = useStore(reminders.store, ({ permission }) => permission === "undetermined");
   const leadMin = useEngineState(({ records }) => records.settings.reminderLeadMin);
@@ -19,14 +19,13 @@ export function ReminderOffer({ className }: { className?: string }): ReactNode 
   );
   if (!canAsk || !isDue) return null;
 
-  const when = leadMin === 0 ? "when each task starts" : `${leadMin} min before each task`;
+  const when = leadMin === 0 ? "when each task starts" : `${leadMin} minutes before each task`;
   return (
     <Notice
       tone="quiet"
       icon="notifications-outline"
       title="No need to watch the clock"
       message={`Allow notifications, and Hourfern reminds you ${when}.`}
-      className={className}
     >
       <Button
         label="Allow reminders"

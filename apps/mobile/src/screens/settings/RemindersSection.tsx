@@ -43,7 +43,6 @@ export function RemindersSection(): ReactNode {
           <ChoiceChips
             label="Reminder lead time"
             options={LEAD_OPTIONS}
-            fill={false}
             value={settings.reminderLeadMin}
             onChange={(reminderLeadMin) => engine.edit(changeSettings({ reminderLeadMin }))}
           />

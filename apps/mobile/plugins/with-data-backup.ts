@@ -6,7 +6,6 @@ import {
   withAndroidManifest,
   withDangerousMod,
   withInfoPlist,
-  withPlugins,
   type ConfigPlugin,
 } from "expo/config-plugins";
 
@@ -51,4 +50,4 @@ const withIosBackup: ConfigPlugin = (config) =>
  * a user without an account would lose every task on moving to a new phone.
  */
 export const withDataBackup: ConfigPlugin = (config) =>
-  withPlugins(config, [withRuleFiles, withAndroidBackup, withIosBackup]);
+  withIosBackup(withAndroidBackup(withRuleFiles(config)));

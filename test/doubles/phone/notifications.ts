@@ -76,7 +76,6 @@ installNativeModule("ExpoNotificationChannelManager", {
   },
 });
 installNativeModule("ExpoNotificationChannelGroupManager");
-installNativeModule("ExpoTopicSubscriptionModule");
 installNativeModule("ExpoNotificationCategoriesModule", {
   setNotificationCategoryAsync: async (id: string, buttons: NativeButton[]) =>
     state.categories.set(id, buttons),

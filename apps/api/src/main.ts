@@ -1,3 +1,6 @@
+// Compiles each schema on its first use, which speeds up a push. It has to load before them.
+import "zod/compile";
+
 import { buildApp } from "./app";
 import { readConfig } from "./config";
 import { createLog, rootCause } from "./log";

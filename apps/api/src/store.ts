@@ -115,8 +115,8 @@ export interface PageSize {
 
 export interface RecordStore {
   /**
-   * Gives `decide` the named records while the account's other writers wait, and saves what it
-   * returns. Gives undefined if the account is gone.
+   * Gives `decide` the named records and saves what it returns, with no other write to the account
+   * in between. `decide` may run twice. Gives undefined if the account is gone.
    */
   update<Decision extends Holdings>(
     userId: string,

@@ -4,6 +4,7 @@ import { prepared } from "./database";
 import { accounts, records } from "./schema";
 
 const value = sql.placeholder;
+const isAccount = eq(accounts.id, value("userId"));
 const isOwned = eq(records.userId, value("userId"));
 
 export const STORED_RECORD = {
@@ -14,24 +15,38 @@ export const STORED_RECORD = {
   overtakenHash: records.overtakenHash,
 };
 
-export const lockLedger = prepared((db) =>
-  db
-    .select({ changedAt: accounts.changedAt, recordCount: accounts.recordCount, byteCount: accounts.byteCount })
-    .from(accounts)
-    .where(eq(accounts.id, value("userId")))
-    .for("no key update")
-    .prepare("lock_ledger"),
-);
-
-export const readRecords = prepared((db) =>
-  db
+/** The ledger beside each of the named records, all as of one moment. */
+export const readHoldings = prepared((db) => {
+  const { changedAt, recordCount, byteCount } = accounts;
+  // One look-up for each key. Given the whole list, PostgreSQL may scan all of a large account.
+  const row = db
     .select(STORED_RECORD)
     .from(records)
-    .where(and(isOwned, sql`${records.key} = any(${value("keys")})`))
-    .prepare("read_records"),
-);
+    .where(and(isOwned, eq(records.key, sql`wanted`)))
+    .limit(1)
+    .as("row");
+  return db
+    .select({
+      ledger: { changedAt, recordCount, byteCount },
+      row: {
+        key: row.key,
+        json: row.json,
+        changedAt: row.changedAt,
+        sessionId: row.sessionId,
+        overtakenHash: row.overtakenHash,
+      },
+    })
+    .from(accounts)
+    .leftJoin(sql`unnest(${value("keys")}::text[]) as wanted`, sql`true`)
+    .leftJoinLateral(row, sql`true`)
+    .where(isAccount)
+    .prepare("read_holdings");
+});
 
-/** Writes the ledger and the rows in one round trip. The rows come as one list for each column. */
+/**
+ * Writes the ledger and the rows, or nothing if the ledger has moved on from `readAt`. The rows
+ * come as one list for each column.
+ */
 export const writeHoldings = prepared((db) => {
   const ledger = db.$with("ledger").as(
     db
@@ -41,20 +56,25 @@ export const writeHoldings = prepared((db) => {
         recordCount: sql`${value("recordCount")}`,
         byteCount: sql`${value("byteCount")}`,
       })
-      .where(eq(accounts.id, value("userId"))),
+      .where(and(isAccount, eq(accounts.changedAt, value("readAt"))))
+      .returning({ id: accounts.id }),
   );
   return db
     .with(ledger)
     .insert(records)
     .select(
-      sql`select ${value("userId")}::uuid, * from unnest(
-        ${value("keys")}::text[], ${value("jsons")}::text[],
-        ${value("changeTimes")}::bigint[], ${value("sessionIds")}::uuid[],
-        ${value("overtakenHashes")}::text[])`,
+      sql`select * from ${ledger}, unnest(
+        ${value("keys")}::text[], ${value("jsons")}::text[], ${value("changeTimes")}::bigint[],
+        ${value("sessionIds")}::uuid[], ${value("overtakenHashes")}::text[])`,
     )
     .onConflictDoUpdate({
       target: [records.userId, records.key],
-      set: { json: sql`excluded.json`, changedAt: sql`excluded.changed_at`, sessionId: sql`excluded.session_id`, overtakenHash: sql`excluded.overtaken_hash` },
+      set: {
+        json: sql`excluded.json`,
+        changedAt: sql`excluded.changed_at`,
+        sessionId: sql`excluded.session_id`,
+        overtakenHash: sql`excluded.overtaken_hash`,
+      },
     })
     .prepare("write_holdings");
 });
@@ -65,7 +85,9 @@ export const readPage = prepared((db) => {
     .select({
       json: records.json,
       changedAt: records.changedAt,
-      bytesBefore: sql`sum(${bytes}) over (order by ${records.changedAt}) - ${bytes}`.as("bytes_before"),
+      bytesBefore: sql`sum(${bytes}) over (order by ${records.changedAt}) - ${bytes}`.as(
+        "bytes_before",
+      ),
     })
     .from(records)
     .where(and(isOwned, gt(records.changedAt, value("since"))))

@@ -1,3 +1,5 @@
+import { setTimeout } from "node:timers/promises";
+
 import { sql } from "drizzle-orm";
 
 import type { Log } from "../log";
@@ -6,6 +8,7 @@ import { prepared, type Database } from "./database";
 import { listen } from "./listener";
 
 const CHANNEL = "hourfern_signals";
+const PAUSE_BETWEEN_BATCHES_MS = 20;
 
 const notify = prepared((db) =>
   db
@@ -32,6 +35,7 @@ export async function openSignals(
       await database
         .run((db) => notify(db).execute({ payloads }))
         .catch((err: unknown) => log.warn({ err }, "Could not tell devices of a change"));
+      await setTimeout(PAUSE_BETWEEN_BATCHES_MS);
     }
     sending = undefined;
   }

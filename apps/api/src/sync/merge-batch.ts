@@ -10,7 +10,12 @@ export interface Merged extends Holdings {
   refusals: Map<Change, Refusal>;
 }
 
-function withWrite(ledger: Ledger, bytes: number, replaced: StoredRecord | undefined, now: number): Ledger {
+function withWrite(
+  ledger: Ledger,
+  bytes: number,
+  replaced: StoredRecord | undefined,
+  now: number,
+): Ledger {
   return {
     changedAt: nextChangeTime(ledger.changedAt, now),
     recordCount: ledger.recordCount + (replaced ? 0 : 1),
@@ -19,7 +24,12 @@ function withWrite(ledger: Ledger, bytes: number, replaced: StoredRecord | undef
 }
 
 /** Applies the merge rule to each change in turn, and gives the rows to write. */
-export function mergeBatch(stored: Holdings, changes: Change[], sessionId: string, now: number): Merged {
+export function mergeBatch(
+  stored: Holdings,
+  changes: Change[],
+  sessionId: string,
+  now: number,
+): Merged {
   const current = new Map(stored.rows.map((row) => [row.key, row]));
   const lost = new Set<RecordKey>();
   const refusals = new Map<Change, Refusal>();
@@ -32,7 +42,8 @@ export function mergeBatch(stored: Holdings, changes: Change[], sessionId: strin
     if (verdict === "loses") lost.add(key);
     if (verdict === "loses" || verdict === "repeats") continue;
 
-    const bytes = Buffer.byteLength(verdict.json);
+    const { json, overtakenHash } = verdict;
+    const bytes = Buffer.byteLength(json);
     const next = withWrite(ledger, bytes, row, now);
     const refusal = lackOfRoom(ledger, next, bytes);
     if (refusal) {
@@ -41,7 +52,7 @@ export function mergeBatch(stored: Holdings, changes: Change[], sessionId: strin
     }
     ledger = next;
     const boundTo = change.kind === "deviceEndpoint" ? sessionId : null;
-    current.set(key, { ...verdict, key, changedAt: ledger.changedAt, sessionId: boundTo });
+    current.set(key, { key, json, overtakenHash, changedAt: ledger.changedAt, sessionId: boundTo });
   }
 
   const rows = [...current.values()];

@@ -26,7 +26,7 @@ export function relink(change: Change, isGone: (key: RecordKey) => boolean): Cha
     case "planBlock": {
       const { id, taskId: formerTaskId } = change.record;
       const taskId = usable("task", formerTaskId);
-      return renamed({ taskId }, taskId === formerTaskId ? id : successor(id));
+      return renamed({ taskId }, taskId === formerTaskId ? id : successor(`${id} ${taskId}`));
     }
     case "busyMonth":
       return renamed({ calendarId: usable("calendar", change.record.calendarId) });

@@ -101,4 +101,14 @@ test.describe("on a tablet", () => {
     await page.keyboard.type("bike 1");
     await expect(page.getByRole("searchbox")).toHaveValue("bike 1");
   });
+
+  test("shortcuts can be turned off", async ({ page }) => {
+    await openApp(page, { records, path: "/settings" });
+    await page.getByRole("button", { name: "Keyboard shortcuts" }).click();
+    await page.getByRole("switch", { name: "Use these shortcuts" }).press("Space");
+    await page.keyboard.press("Escape");
+    await page.keyboard.press("n");
+    await openTab(page, "Today");
+    await expect(page).toHaveURL("/");
+  });
 });

@@ -19,11 +19,8 @@ export function ConfirmDialog({
 }: Question & { answer: (confirmed: boolean) => void }): ReactNode {
   const cancel = (): void => answer(false);
   const dialog = (
-    <Backdrop placement="centre" maxWidth={400} onDismiss={cancel}>
-      <ScrollBody
-        className="grow-0 rounded-xl border border-border bg-card"
-        contentContainerClassName="gap-2 p-[20px]"
-      >
+    <Backdrop placement="centre" centredWidth={400} onDismiss={cancel}>
+      <ScrollBody className="grow-0" contentContainerClassName="gap-2 p-[20px]">
         <AppText heading={2} variant="subheading">
           {title}
         </AppText>
@@ -48,7 +45,7 @@ export function ConfirmDialog({
   // An answer often closes the sheet that asked, and iOS can't dismiss two windows at once.
   if (Platform.OS === "ios") {
     return (
-      <View aria-modal onAccessibilityEscape={cancel} className="absolute inset-0">
+      <View aria-modal className="absolute inset-0">
         {dialog}
       </View>
     );

@@ -1,12 +1,11 @@
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
-import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { useLayout } from "@/lib/use-layout";
 import { usePageTitle } from "@/lib/use-page-title";
 
-import { AboveKeyboard } from "./AboveKeyboard";
 import { Backdrop } from "./Backdrop";
 import { IconButton } from "./IconButton";
 import { Layer } from "./Layer";
@@ -27,39 +26,24 @@ interface Props {
 
 function Frame({ title, onClose, action, footer, scroll = true, children }: Props): ReactNode {
   const isPhone = useLayout() === "phone";
-  const { top, bottom } = useSafeAreaInsets();
-
-  const content = (
-    <>
-      <ScreenHeader
-        title={title}
-        leading={<IconButton icon="close" label="Close" onPress={onClose} />}
-        actions={action}
-      />
-      {scroll ? (
-        <ScrollBody contentContainerClassName="grow gap-3 px-[16px] pb-4 pt-1">
-          {children}
-        </ScrollBody>
-      ) : (
-        <View className="h-[560px] shrink grow">{children}</View>
-      )}
-      {footer ? <View className="gap-2 px-[16px] pb-4 pt-2">{footer}</View> : null}
-    </>
-  );
   return (
-    <View className="flex-1" onAccessibilityEscape={onClose}>
-      {isPhone ? (
-        <View className="flex-1 bg-card" style={{ paddingTop: top, paddingBottom: bottom }}>
-          <AboveKeyboard>{content}</AboveKeyboard>
-        </View>
-      ) : (
-        <Backdrop placement="centre" maxWidth={560} onDismiss={onClose}>
-          <View className="shrink rounded-xl border border-border bg-card px-2 pb-2">
-            {content}
-          </View>
-        </Backdrop>
-      )}
-    </View>
+    <Backdrop placement={isPhone ? "full" : "centre"} centredWidth={560} onDismiss={onClose}>
+      <View className={`shrink grow ${isPhone ? "" : "px-2 pb-2"}`}>
+        <ScreenHeader
+          title={title}
+          leading={<IconButton icon="close" label="Close" onPress={onClose} />}
+          actions={action}
+        />
+        {scroll ? (
+          <ScrollBody contentContainerClassName="grow gap-3 px-[16px] pb-4 pt-1">
+            {children}
+          </ScrollBody>
+        ) : (
+          <View className="h-[560px] shrink grow">{children}</View>
+        )}
+        {footer ? <View className="gap-2 px-[16px] pb-4 pt-2">{footer}</View> : null}
+      </View>
+    </Backdrop>
   );
 }
 

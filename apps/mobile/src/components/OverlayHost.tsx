@@ -4,12 +4,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { addOverlayHost, useOverlays } from "@/lib/overlays";
 import { useLayout } from "@/lib/use-layout";
+import { sizes } from "@/theme";
 
 import { ConfirmDialog } from "./ConfirmDialog";
 import { Toast } from "./Toast";
 
 /** On phones a toast stays clear of the tab bar and the floating button. */
-const TOAST_BOTTOM = { phone: 140, wide: 24 };
+const ABOVE_TABS = 140;
 
 const styles = StyleSheet.create({
   passThrough: { pointerEvents: "box-none", justifyContent: "flex-end" },
@@ -23,7 +24,11 @@ export function OverlayHost({ isRoot = false }: { isRoot?: boolean }): ReactNode
   const id = useId();
   const { toast, question, hosts } = useOverlays();
   const insets = useSafeAreaInsets();
-  const bottom = insets.bottom + TOAST_BOTTOM[useLayout() === "phone" ? "phone" : "wide"];
+  const isPhone = useLayout() === "phone";
+  const place = {
+    marginBottom: insets.bottom + (isPhone ? ABOVE_TABS : sizes.gutter),
+    marginLeft: isRoot && !isPhone ? sizes.sidebar : 0,
+  };
   useEffect(() => (isRoot ? undefined : addOverlayHost(id)), [id, isRoot]);
   const isInFront = isRoot ? hosts.length === 0 : hosts.at(-1) === id;
 
@@ -33,11 +38,7 @@ export function OverlayHost({ isRoot = false }: { isRoot?: boolean }): ReactNode
         behavior="padding"
         style={[StyleSheet.absoluteFill, styles.passThrough]}
       >
-        <View
-          role="status"
-          className="items-center px-[16px]"
-          style={[styles.passThrough, { marginBottom: bottom }]}
-        >
+        <View role="status" className="items-center px-[16px]" style={[styles.passThrough, place]}>
           {isInFront && toast && <Toast toast={toast} />}
         </View>
       </KeyboardAvoidingView>

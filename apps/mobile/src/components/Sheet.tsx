@@ -1,6 +1,5 @@
 import { useEffect, type ReactNode } from "react";
 import { Platform, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "@/lib/use-layout";
 
@@ -24,7 +23,6 @@ interface Props {
 
 function Panel({ title, onClose, footer, scroll = true, children }: Props): ReactNode {
   const isPhone = useLayout() === "phone";
-  const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     // The browser's Back would otherwise leave the sheet standing above another screen.
@@ -34,31 +32,21 @@ function Panel({ title, onClose, footer, scroll = true, children }: Props): Reac
   }, [onClose]);
 
   return (
-    <Backdrop
-      placement={isPhone ? "bottom" : "centre"}
-      maxWidth={isPhone ? undefined : 480}
-      onDismiss={onClose}
-    >
-      <View
-        onAccessibilityEscape={onClose}
-        className={`shrink border-border bg-card ${isPhone ? "rounded-t-xl" : "rounded-xl border"}`}
-        style={{ paddingBottom: isPhone ? bottom : 0 }}
-      >
-        <View className="flex-row items-center pl-[16px] pr-[6px] pt-2">
-          <AppText heading={2} variant="subheading" className="flex-1">
-            {title}
-          </AppText>
-          <IconButton icon="close" label="Close" onPress={onClose} />
-        </View>
-        {scroll ? (
-          <ScrollBody className="grow-0" contentContainerClassName="gap-3 px-[16px] pb-4 pt-2">
-            {children}
-          </ScrollBody>
-        ) : (
-          <View className="h-[520px] shrink gap-2 pt-2">{children}</View>
-        )}
-        {footer ? <View className="gap-2 px-[16px] pb-4 pt-1">{footer}</View> : null}
+    <Backdrop placement={isPhone ? "bottom" : "centre"} centredWidth={480} onDismiss={onClose}>
+      <View className="flex-row items-center pl-[16px] pr-[6px] pt-2">
+        <AppText heading={2} variant="subheading" className="flex-1">
+          {title}
+        </AppText>
+        <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
+      {scroll ? (
+        <ScrollBody className="grow-0" contentContainerClassName="gap-3 px-[16px] pb-4 pt-2">
+          {children}
+        </ScrollBody>
+      ) : (
+        <View className="h-[520px] shrink gap-2 pt-2">{children}</View>
+      )}
+      {footer ? <View className="gap-2 px-[16px] pb-4 pt-1">{footer}</View> : null}
     </Backdrop>
   );
 }

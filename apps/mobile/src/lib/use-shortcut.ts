@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
 
+import { useEngineState } from "@/state/runtime-context";
+
 function isShortcut(event: KeyboardEvent): boolean {
   if (event.defaultPrevented || event.repeat) return false;
   if (event.ctrlKey || event.metaKey || event.altKey) return false;
@@ -10,8 +12,9 @@ function isShortcut(event: KeyboardEvent): boolean {
 
 /** Runs `action` on a bare key press in the browser, unless a field or a dialog has the keyboard. */
 export function useShortcut(key: string, action: () => void): void {
+  const isOn = useEngineState((state) => state.local.shortcutsOn);
   const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    if (!isShortcut(event) || event.key.toLowerCase() !== key.toLowerCase()) return;
+    if (!isOn || !isShortcut(event) || event.key.toLowerCase() !== key.toLowerCase()) return;
     event.preventDefault();
     action();
   });

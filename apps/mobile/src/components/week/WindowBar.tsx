@@ -1,7 +1,6 @@
 import type { TimeWindow } from "@hourfern/core/records";
 import type { WallTime } from "@hourfern/core/time";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { CONTEXT_LABELS } from "@/lib/labels";
 import { useFormat } from "@/lib/use-format";
@@ -11,7 +10,6 @@ import { GridText } from "./GridText";
 
 const SURFACES = { work: "border-work bg-work-tint", private: "border-private bg-private-tint" };
 const CHARACTER_WIDTH = 7.6;
-const NARROWEST_TARGET = 24;
 
 /** "09" and "17:30", or "9" and "5:30": the axis tells the half of the day. */
 function brief(time: WallTime, hour12: boolean): string {
@@ -33,19 +31,16 @@ export function WindowBar({
   onPress,
 }: Props): ReactNode {
   const format = useFormat();
-  const className = `absolute inset-y-0 items-center justify-center rounded-sm border ${SURFACES[context]}`;
-  // A sliver can't be hit. The list of windows opens it.
-  if (width < NARROWEST_TARGET) return <View className={className} style={{ left, width }} />;
-
   const hours = `${brief(start, format.hour12)}–${brief(end, format.hour12)}`;
-  const label = [`${CONTEXT_LABELS[context]} ${hours}`, hours].find(
+  const name = CONTEXT_LABELS[context];
+  const label = [`${name} ${hours}`, hours, name.charAt(0)].find(
     (text) => text.length * CHARACTER_WIDTH <= width,
   );
   return (
     <Tappable
-      aria-label={`${format.weekday(weekday, "long")}, ${CONTEXT_LABELS[context]}, ${format.wallRange(start, end)}`}
+      aria-label={`${format.weekday(weekday, "long")}, ${name}, ${format.wallRange(start, end)}`}
       onPress={onPress}
-      className={className}
+      className={`absolute inset-y-0 items-center justify-center rounded-sm border ${SURFACES[context]}`}
       style={{ left, width }}
     >
       <GridText weight="semibold" tone={context}>

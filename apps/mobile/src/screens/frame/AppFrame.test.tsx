@@ -91,3 +91,10 @@ test("a tablet on its side shows a task beside the list", async () => {
   expect(within(screen.getByLabelText("Task details")).getByText("Mark done")).toBeOnTheScreen();
   expect(screen.getByRole("tab", { name: "Today" })).toBeSelected();
 });
+
+test("turning the device keeps what was typed into a modal screen", async () => {
+  await renderApp({ records, path: "/sign-in" });
+  fireEvent.changeText(screen.getByLabelText("Email"), "me@example.com");
+  act(() => resizeTo(844, 390));
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue("me@example.com");
+});

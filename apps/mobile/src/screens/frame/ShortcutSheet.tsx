@@ -2,11 +2,16 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { RowGroup } from "@/components/RowGroup";
 import { Sheet } from "@/components/Sheet";
+import { ToggleRow } from "@/components/ToggleRow";
+import { useEngineState, useRuntime } from "@/state/runtime-context";
 
 import { HELP_KEY, SHORTCUTS } from "./shortcut-list";
 
 export function ShortcutSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { engine } = useRuntime();
+  const isOn = useEngineState((state) => state.local.shortcutsOn);
   return (
     <Sheet title="Keyboard shortcuts" onClose={onClose}>
       <View role="list" className="gap-2">
@@ -23,6 +28,14 @@ export function ShortcutSheet({ onClose }: { onClose: () => void }): ReactNode {
           </View>
         ))}
       </View>
+      <RowGroup flat>
+        <ToggleRow
+          label="Use these shortcuts"
+          hint="Turn them off if you dictate or use a screen reader"
+          value={isOn}
+          onChange={(shortcutsOn) => engine.setLocal({ shortcutsOn })}
+        />
+      </RowGroup>
     </Sheet>
   );
 }

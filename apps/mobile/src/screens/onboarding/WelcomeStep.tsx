@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -19,6 +19,8 @@ interface Props {
 }
 
 export function WelcomeStep({ zone, onChangeZone }: Props): ReactNode {
+  // On a small phone they would push the time zone out of sight.
+  const showsPromises = useWindowDimensions().height >= 700;
   return (
     <>
       <View className="grow justify-center gap-8 py-4">
@@ -31,18 +33,20 @@ export function WelcomeStep({ zone, onChangeZone }: Props): ReactNode {
             You add the tasks. It finds the time.
           </AppText>
         </View>
-        <View className="gap-3 px-2">
-          {PROMISES.map(({ icon, text }) => (
-            <View key={icon} className="flex-row items-center gap-3">
-              <View className="h-[40px] w-[40px] items-center justify-center rounded-full bg-card">
-                <Icon name={icon} size={20} tone="accent" />
+        {showsPromises && (
+          <View className="gap-3 px-2">
+            {PROMISES.map(({ icon, text }) => (
+              <View key={icon} className="flex-row items-center gap-3">
+                <View className="h-[40px] w-[40px] items-center justify-center rounded-full bg-card">
+                  <Icon name={icon} size={20} tone="accent" />
+                </View>
+                <AppText variant="row" className="flex-1">
+                  {text}
+                </AppText>
               </View>
-              <AppText variant="row" className="flex-1">
-                {text}
-              </AppText>
-            </View>
-          ))}
-        </View>
+            ))}
+          </View>
+        )}
       </View>
       <RowGroup footer="Your days are planned in this time zone.">
         <TimeZoneRow zone={zone} onChange={onChangeZone} />

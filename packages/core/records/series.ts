@@ -30,6 +30,8 @@ export const seriesSchema = z.object({
   ...patternSchema.shape,
   /** What "this and all that follow" replaced, oldest first. Each holds until the next applies. */
   earlier: z.array(patternSchema).max(MAX_EARLIER_PATTERNS).default([]),
+  /** Instances missed before this date stay missed, although the dates that covered them are gone. */
+  closedBefore: dateField("closedBefore").nullable().default(null),
   createdAt: instantField("createdAt"),
 });
 export type Series = z.infer<typeof seriesSchema>;

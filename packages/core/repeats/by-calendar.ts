@@ -1,6 +1,6 @@
 import type { Records, Series } from "../records";
 import { addDays, type IsoDate } from "../time";
-import { generateInstance, isUnsettled, type Instance } from "./instances";
+import { generateInstance, isUnsettled, wantedUntil, type Instance } from "./instances";
 import { END_OF_TIME } from "./occurrences";
 import { beginOf, dateIn, datesOf, laterOf } from "./patterns";
 
@@ -46,13 +46,9 @@ export function instancesByCalendar(
     const task = touchedOn.get(date);
     return !task || isUnsettled(task) || dateIn(task.completedAt ?? task.updatedAt, zone) >= date;
   });
-  // What the user put off or reopened stays until a date after that arrives.
+  const closedBefore = laterOf(current ?? "", series.closedBefore ?? "");
   const lapses = (task: Instance): boolean =>
-    current !== undefined &&
-    task.occurrenceDate < current &&
-    !runningIds.includes(task.id) &&
-    (isFree(task.occurrenceDate) ||
-      dateIn(laterOf(task.updatedAt, task.notBefore ?? task.updatedAt), zone) < current);
+    wantedUntil(task, zone) < closedBefore && !runningIds.includes(task.id);
 
   const coveredBy = (date: IsoDate): number => {
     const before = arrived.slice(arrived.indexOf(date) + 1);

@@ -8,8 +8,8 @@ import {
   type Records,
   type Series,
 } from "../records";
-import type { IsoDate } from "../time";
-import { isInstance, isUnsettled, seriesOf, type Instance } from "./instances";
+import { addDays, type IsoDate } from "../time";
+import { isInstance, isUnsettled, seriesOf, wantedUntil, type Instance } from "./instances";
 
 /** An instance, seen as the point from which "this and all that follow" applies. */
 export interface Cut {
@@ -43,11 +43,15 @@ export function hasOpenPast({ task, others }: Cut, today: IsoDate): boolean {
   return task.occurrenceDate > today && others.some((other) => isEarlier(other) && !other.lapsed);
 }
 
-/** Missed instances would reopen once nothing covers them, so they are archived for good. */
-export function closePast({ others }: Cut): Change[] {
-  return others
-    .filter((other) => other.lapsed && !isGenerated(other))
-    .map((other) => ({ kind: "task", record: { ...other, lapsed: false } }));
+/**
+ * Keeps missed instances from reopening once nothing covers them. It is noted on the series, since
+ * a write to one of them could undo a Done that this device has not heard of.
+ */
+export function withPastClosed({ series, others }: Cut, zone: string): Series {
+  const closings = others
+    .filter(({ lapsed }) => lapsed)
+    .map((task) => addDays(wantedUntil(task, zone), 1));
+  return { ...series, closedBefore: closings.sort().pop() ?? series.closedBefore };
 }
 
 /** The series with these patterns, oldest first, in place of its own. */

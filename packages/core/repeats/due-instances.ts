@@ -1,7 +1,6 @@
 import { dequal } from "dequal";
 
 import {
-  asEntered,
   isGenerated,
   withChanges,
   type Change,
@@ -9,12 +8,11 @@ import {
   type RecordKey,
   type Records,
   type Series,
-  type Task,
 } from "../records";
 import { addDays, dateAt, toInstant, type IsoDate } from "../time";
 import { nextAfterDone } from "./after-done";
 import { instancesByCalendar, type Horizon } from "./by-calendar";
-import { isInstance, isUnsettled, type Instance } from "./instances";
+import { isInstance, type Instance } from "./instances";
 
 /** To be saved on this device, and neither stamped nor synced. */
 export interface DueInstances {
@@ -27,11 +25,10 @@ function wantedInstances(
   series: Series,
   stored: Instance[],
   horizon: Horizon,
-): Task[] {
+): Instance[] {
   const touched = stored.filter((task) => !isGenerated(task));
-  if (series.deleted) return touched.filter(isUnsettled).map(asEntered);
   const byCalendar = instancesByCalendar(records, series, touched, horizon);
-  return series.rule.afterDone
+  return series.rule.afterDone && !series.deleted
     ? [...byCalendar, ...nextAfterDone(records, series, touched)]
     : byCalendar;
 }

@@ -10,7 +10,7 @@ import {
   type TaskDraft,
 } from "../records";
 import { addDays, dateAt, type IsoDate } from "../time";
-import { closePast, cutAt, hasOpenPast, withPatterns, type Cut } from "./cut";
+import { cutAt, hasOpenPast, withPastClosed, withPatterns, type Cut } from "./cut";
 import { seriesOf, type Instance } from "./instances";
 import { occurrenceDates } from "./occurrences";
 import {
@@ -91,8 +91,9 @@ export function editFollowing(taskId: string, fields: Fields): Edit {
       kind: "task",
       record: { ...task, ...timesOn(pattern, date, zone), occurrenceDate: date },
     } as const;
-    if (!hasOpenPast(cut, today))
-      return [withPatterns(series, [pattern]), moved, ...closePast(cut)];
+    if (!hasOpenPast(cut, today)) {
+      return [withPatterns(withPastClosed(cut, zone), [pattern]), moved];
+    }
 
     const appliesFrom = date < task.occurrenceDate ? date : task.occurrenceDate;
     const earlier = patternsOf(series).filter((old) => beginOf(old) < appliesFrom);

@@ -8,7 +8,7 @@ import {
   type Task,
 } from "../records";
 import { daysBetween, toInstant, type IsoDate } from "../time";
-import { patternOn, timesOn } from "./patterns";
+import { dateIn, laterOf, patternOn, timesOn } from "./patterns";
 
 export type Instance = Task & { seriesId: string; occurrenceDate: IsoDate };
 
@@ -69,6 +69,13 @@ export function generateInstance(
     lapsed: false,
     importKey: null,
   };
+}
+
+/** The last date for which the user wanted an instance: its own, or a later one by their edit. */
+export function wantedUntil(task: Instance, zone: string): IsoDate {
+  if (isGenerated(task)) return task.occurrenceDate;
+  const editedFor = dateIn(laterOf(task.updatedAt, task.notBefore ?? task.updatedAt), zone);
+  return laterOf(task.occurrenceDate, editedFor);
 }
 
 /** Neither done, skipped nor deleted by the user. It may have lapsed. */

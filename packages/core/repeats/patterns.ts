@@ -33,7 +33,7 @@ export function patternOn(series: Series, date: IsoDate): Pattern {
 
 /** The dates that the calendar gives a series, in order. A rule that counts from Done gives none. */
 export function* datesOf(series: Series, from: IsoDate, to: IsoDate): Generator<IsoDate> {
-  const patterns = patternsOf(series);
+  const patterns = series.deleted ? [] : patternsOf(series);
   for (const [index, pattern] of patterns.entries()) {
     if (pattern.rule.afterDone) continue;
     const next = patterns[index + 1];

@@ -13,6 +13,7 @@ export function startSeries(task: Task, rule: RepeatRule): Edit {
       id: newId(),
       deleted: false,
       earlier: [],
+      closedBefore: null,
       createdAt: task.createdAt,
     };
 

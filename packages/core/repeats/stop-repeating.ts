@@ -1,6 +1,6 @@
 import { deletion, type Edit, type Pattern } from "../records";
 import { addDays, dateAt, type IsoDate } from "../time";
-import { closePast, cutAt, hasOpenPast, withPatterns } from "./cut";
+import { cutAt, hasOpenPast, withPastClosed, withPatterns } from "./cut";
 import { beginOf, patternsOf } from "./patterns";
 
 function endedBefore(pattern: Pattern, date: IsoDate): Pattern {
@@ -15,13 +15,14 @@ export function stopRepeating(taskId: string): Edit {
     const cut = cutAt(records, taskId);
     if (!cut) return [];
     const { task, series } = cut;
+    const zone = records.settings.timeZone;
     const earlier = patternsOf(series).filter((pattern) => beginOf(pattern) < task.occurrenceDate);
     const last = earlier.pop();
     const ending =
-      last && hasOpenPast(cut, dateAt(now, records.settings.timeZone))
-        ? [withPatterns(series, [...earlier, endedBefore(last, task.occurrenceDate)])]
-        : [deletion("series", series), ...closePast(cut)];
+      last && hasOpenPast(cut, dateAt(now, zone))
+        ? withPatterns(series, [...earlier, endedBefore(last, task.occurrenceDate)])
+        : deletion("series", withPastClosed(cut, zone));
     const record = { ...task, seriesId: null, occurrenceDate: null, covers: 1, lapsed: false };
-    return [{ kind: "task", record }, ...ending];
+    return [{ kind: "task", record }, ending];
   };
 }

@@ -56,6 +56,7 @@ export function RepeatPicker({
     <View className="gap-3">
       <ChoiceChips<Rhythm>
         label="Repeat"
+        fill={false}
         options={RHYTHMS}
         value={rhythmOf(rule)}
         onChange={(rhythm) => onChange(withRhythm(rule, rhythm))}

@@ -10,6 +10,7 @@ const OPTIONS = [
   ...PRESETS.map((value) => ({ value, label: formatDuration(value) })),
   { value: null, label: "Other" },
 ];
+const LIMITS = `Up to ${MAX_DURATION_MIN}, in steps of ${DURATION_STEP_MIN}`;
 
 interface Props {
   value: number;
@@ -36,7 +37,9 @@ export function DurationField({ value, error, autoFocus, onChange, onSubmit }: P
       {isOther && (
         <NumberField
           label="Duration in minutes"
-          hint={`Up to ${MAX_DURATION_MIN}, in steps of ${DURATION_STEP_MIN}`}
+          hint={
+            value > 60 && value <= MAX_DURATION_MIN ? `That is ${formatDuration(value)}` : LIMITS
+          }
           value={value}
           error={error}
           autoFocus={choseOther}

@@ -11,7 +11,7 @@ import { useEngineState } from "@/state/runtime-context";
 import { landingWords } from "./landing-words";
 
 interface Props {
-  taskId: string | undefined;
+  taskId?: string;
   /** All fields of a new task, or the changed ones of a stored task. */
   fields: Partial<TaskDraft>;
 }
@@ -27,9 +27,16 @@ export function PlanPreview({ taskId, fields: { title, notes, ...planning } }: P
   const deferred = useDeferredValue<typeof planning | null>(settled, null);
 
   const landing = deferred && previewLanding(records, taskId, deferred, context);
-  if (!landing || landing instanceof InputError) {
-    const text = landing ? "Can’t be planned as it is" : "Finding a time…";
-    return <Notice tone={landing ? "quiet" : "info"} icon="time-outline" title={text} />;
+  if (!landing) return <Notice icon="time-outline" title="Finding a time…" />;
+  if (landing instanceof InputError) {
+    return (
+      <Notice
+        tone="quiet"
+        icon="time-outline"
+        title="Can’t be planned yet"
+        message={landing.message}
+      />
+    );
   }
   const { text, warning } = landingWords(landing, "before", format);
   return (

@@ -1,21 +1,18 @@
 import type { Task, TaskDraft } from "@hourfern/core/records";
-import { changedFields } from "@hourfern/core/task-editing";
 import { router } from "expo-router";
 import { useRef, type ReactNode } from "react";
 import { View, type TextInput } from "react-native";
 
 import { Button } from "@/components/Button";
 import { DeleteTaskButton } from "@/components/DeleteTaskButton";
-import { FieldError } from "@/components/FieldError";
 import { ModalScreen } from "@/components/ModalScreen";
-import { Notice } from "@/components/Notice";
 import { ScopeSheet } from "@/components/ScopeSheet";
 import { closeTaskPanel, goBack } from "@/lib/navigation";
 import { useDiscardGuard } from "@/lib/use-discard-guard";
 import { handOverList } from "@/screens/brain-dump/hand-over";
 
+import { EditorNotice } from "./EditorNotice";
 import { PlanningRows } from "./PlanningRows";
-import { PlanPreview } from "./PlanPreview";
 import { useSaving } from "./use-saving";
 import { useTaskForm } from "./use-task-form";
 import { WeightFields } from "./WeightFields";
@@ -47,24 +44,9 @@ export function TaskEditor({ task, initial, opensOn }: Props): ReactNode {
     leave(() => router.replace("/brain-dump"));
   };
 
-  const added = form.isDirty ? null : saving.added;
   const footer = (
     <>
-      <FieldError message={saving.refusal} />
-      {added && (
-        <Notice
-          role="status"
-          icon="checkmark-circle-outline"
-          title={`Added “${added.title}”`}
-          message={added.outcome}
-        />
-      )}
-      {!added && (!task || task.status === "open") && (
-        <PlanPreview
-          taskId={task?.id}
-          fields={task ? changedFields(initial, form.draft) : form.draft}
-        />
-      )}
+      <EditorNotice task={task} initial={initial} form={form} saving={saving} />
       {!task && (
         <View className="-mx-3.5 -mb-3 -mt-1 flex-row flex-wrap justify-between">
           <Button variant="plain" label="Add many" onPress={() => addMany(form.line)} />
@@ -95,7 +77,12 @@ export function TaskEditor({ task, initial, opensOn }: Props): ReactNode {
         onSubmit={saving.save}
         onList={addMany}
       />
-      <WeightFields form={form} opensDuration={opensOn === "duration"} onSubmit={saving.save} />
+      <WeightFields
+        key={saving.added?.count}
+        form={form}
+        opensDuration={opensOn === "duration"}
+        onSubmit={saving.save}
+      />
       <PlanningRows task={task} form={form} opensDeadline={opensOn === "deadline"} />
       {task && <DeleteTaskButton task={task} onDeleted={() => leave(closeWithDetails)} />}
       {saving.scopeQuestion && (

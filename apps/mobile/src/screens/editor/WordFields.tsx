@@ -24,7 +24,7 @@ export function WordFields({ form, titleRef, isNew, onSubmit, onList }: Props): 
     else set({ title: text.replace(/[\r\n]+/g, " ") });
   };
   return (
-    <View>
+    <View className="gap-0.5">
       <TitleInput
         ref={titleRef}
         value={form.line}

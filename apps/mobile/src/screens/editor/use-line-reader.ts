@@ -1,7 +1,9 @@
 import type * as Capture from "@hourfern/core/capture";
 import { MAX_NOTES_LENGTH } from "@hourfern/core/records";
+import { useEffect } from "react";
 
 import { captureContext } from "@/lib/capture-context";
+import { runInSlices } from "@/lib/run-in-slices";
 import { useLoaded } from "@/lib/use-loaded";
 import { useRuntime } from "@/state/runtime-context";
 
@@ -22,6 +24,9 @@ export function useLineReader(isOn: boolean, keptAsWords: readonly string[]): Li
   const { engine } = useRuntime();
   const load = isOn ? loadParser : loadNothing;
   const { value: loaded = null } = useLoaded(load);
+  useEffect(() => {
+    if (loaded) void runInSlices(loaded.warmUp(captureContext(engine)), () => undefined);
+  }, [loaded, engine]);
 
   const readWith = (parser: Parser, line: string): Capture.ParsedLine =>
     parser && line.length <= MAX_NOTES_LENGTH

@@ -25,7 +25,7 @@ import { useRuntime } from "@/state/runtime-context";
 import { landingWords } from "./landing-words";
 import type { TaskForm } from "./use-task-form";
 
-interface Saving {
+export interface Saving {
   save: () => void;
   saveAndContinue: () => void;
   /** Set while the user is asked how far an edit of a repeat reaches. */
@@ -33,7 +33,7 @@ interface Saving {
   /** Why the last save was refused, where no single field is at fault. */
   refusal: string | null;
   /** What "Save and add another" last added, and where it went. */
-  added: { title: string; outcome: string } | null;
+  added: { title: string; outcome: string; count: number } | null;
 }
 
 export function useSaving(
@@ -90,7 +90,7 @@ export function useSaving(
   const saveAndClear = (draft: TaskDraft): void => {
     const outcome = apply(addTasks([draft]));
     if (outcome === null) return;
-    setAdded({ title: draft.title, outcome });
+    setAdded({ title: draft.title, outcome, count: (added?.count ?? 0) + 1 });
     form.restart({ ...EMPTY_TASK_DRAFT, context: draft.context });
   };
 

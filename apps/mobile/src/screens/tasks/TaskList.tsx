@@ -4,6 +4,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { LIST_PADDING } from "@/components/Screen";
+import { ScrollBody } from "@/components/ScrollBody";
 import { SectionHeading } from "@/components/SectionHeading";
 import { usePlanView } from "@/lib/use-plan-view";
 
@@ -32,6 +33,13 @@ export function TaskList(choice: ListChoice): ReactNode {
   const list = useRef<FlashListRef<ListItem>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter, query]);
 
+  if (found.length === 0) {
+    return (
+      <ScrollBody contentContainerStyle={LIST_PADDING}>
+        <NoTasks records={records} {...choice} />
+      </ScrollBody>
+    );
+  }
   return (
     <FlashList
       ref={list}
@@ -42,7 +50,6 @@ export function TaskList(choice: ListChoice): ReactNode {
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={LIST_PADDING}
-      ListEmptyComponent={<NoTasks records={records} {...choice} />}
     />
   );
 }

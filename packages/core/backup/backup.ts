@@ -43,7 +43,9 @@ export interface BackupContents {
 }
 
 export function toBackup(records: Records, now: number): Backup {
-  const history = live(records.planBlock).filter(({ taskId }) => !records.task.get(taskId)?.deleted);
+  const history = live(records.planBlock).filter(
+    ({ taskId }) => !records.task.get(taskId)?.deleted,
+  );
   return {
     format: FORMAT,
     version: VERSION,
@@ -56,7 +58,10 @@ export function toBackup(records: Records, now: number): Backup {
       ({ deleted, seriesId }) => !deleted || records.series.get(seriesId ?? "")?.deleted === false,
     ),
     planBlocks: [...history, ...records.plan.blocks],
-    series: live(records.series),
+    // An ended repeat still keeps its missed instances archived.
+    series: [...records.series.values()].filter(
+      ({ deleted, closedBefore }) => !deleted || closedBefore,
+    ),
     appointments: live(records.appointment),
     calendars: live(records.calendar),
     busyMonths: live(records.busyMonth),
@@ -79,7 +84,9 @@ function parseBackup(text: string): Backup {
     throw new InputError("This is not a Hourfern export: it lacks our format name or version.");
   }
   if (header.version > VERSION) {
-    throw new InputError("This export comes from a newer version of Hourfern. Update the app first.");
+    throw new InputError(
+      "This export comes from a newer version of Hourfern. Update the app first.",
+    );
   }
   const { data, error } = backupSchema.safeParse(json);
   if (data) return data;

@@ -66,14 +66,17 @@ export function planOf(
 ): Plan {
   const { days } = layout.availability.horizon;
   const plannedAt = new Map(planned.map((block) => [block.start, block]));
+  let last = { endMs: NaN, end: "" };
   const drafts = [...layout.slots].sort(byStart).map((slot) => {
     const { task } = slot.job;
-    const start = toInstant(slot.start);
+    // Writing an instant is slow, and most blocks start where the last one ended.
+    const start = slot.start === last.endMs ? last.end : toInstant(slot.start);
+    last = { endMs: slot.end, end: toInstant(slot.end) };
     const day = days.find(({ start, end }) => start <= slot.start && slot.start < end);
     const date = day?.date ?? dateAt(slot.start, records.settings.timeZone);
     const there = slot.held ?? plannedAt.get(start);
     const former = there?.taskId === task.id && !records.planBlock.has(there.id) ? there : null;
-    return { task, date, start, end: toInstant(slot.end), former, pinned: slot.held?.pinned };
+    return { task, date, start, end: last.end, former, pinned: slot.held?.pinned };
   });
 
   const taken = new Set(drafts.flatMap(({ former }) => former?.id ?? []));

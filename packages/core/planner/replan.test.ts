@@ -49,6 +49,15 @@ test("a block whose tick was undone keeps its hold under a new id", () => {
   expect(plan.block("A").id).not.toBe(block.id);
 });
 
+test("a block whose tick was undone is missed under a new id, and its tombstone stays", () => {
+  const plan = planning({ A: {} });
+  const block = plan.block("A");
+  plan.context.now = at(jan(12, "08:00"));
+  plan.edit(() => [deletion("planBlock", { ...block, state: "done" })]);
+  expect(plan.history).toEqual(["missed 11 10:00–11:00 A"]);
+  expect(plan.records.planBlock.get(block.id)?.deleted).toBe(true);
+});
+
 test("a repeat's instance beyond the horizon is not listed as unscheduled", () => {
   const plan = planning({}).add("A", { repeat: repeatRuleSchema.parse({ unit: "year" }) });
   plan.onBlock("A", finishBlock);

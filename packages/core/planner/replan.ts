@@ -7,18 +7,17 @@ import {
   type Edit,
   type EditContext,
   type Moment,
-  type PlanBlock,
   type Records,
 } from "../records";
 import { dueInstances } from "../repeats";
 import { arrange } from "./arrange";
-import { availabilityOf } from "./availability";
+import { availabilityOf, type Availability } from "./availability";
 import { planOf } from "./blocks";
 import { derivedChanges, outlookOf } from "./findings";
 import { progressByTask, type Progress } from "./history";
-import type { Replanned } from "./outlook";
+import type { Outlook, Replanned } from "./outlook";
 import { queueOf } from "./queue";
-import { missedAmong, plannedBlocks } from "./rollover";
+import { missedAmong, rollOver } from "./rollover";
 import { finished, intoHistory } from "./transitions";
 import { Writes } from "./writes";
 
@@ -37,38 +36,41 @@ function usedUp(records: Records, progress: ReadonlyMap<string, Progress>, now: 
   });
 }
 
-/** Rolls over and plans. The same records and the same moment always give the same result. */
-export function replan(given: Records, moment: Moment): Replanned {
-  const availability = availabilityOf(given, moment);
+function settle(writes: Writes, availability: Availability, moment: Moment): Outlook {
   const { today, lastDate } = availability.horizon;
-  const writes = new Writes(given);
+  writes.derive(dueInstances(writes.records, moment, today.date, lastDate));
 
-  let progress: Map<string, Progress>;
-  let finishing: Change[];
-  // Finishing an instance of a repeat may call for the next one.
-  do {
-    writes.derive(dueInstances(writes.records, moment, today.date, lastDate));
-    progress = progressByTask(writes.records);
-    finishing = usedUp(writes.records, progress, moment.now);
-    writes.change(stamped(writes.records, finishing, moment));
-  } while (finishing.length > 0);
+  const progress = progressByTask(writes.records);
+  const finishing = usedUp(writes.records, progress, moment.now);
+  writes.change(stamped(writes.records, finishing, moment));
+  // A finished instance of a repeat may call for the next one.
+  if (finishing.length > 0) return settle(writes, availability, moment);
 
   const queue = queueOf(writes.records, progress, moment.now);
-  let planned: PlanBlock[];
-  let missed: PlanBlock[];
-  do {
-    planned = plannedBlocks(writes.records);
-    missed = missedAmong(planned, queue, availability);
-    writes.change(stamped(writes.records, intoHistory(missed, { state: "missed" }), moment));
-  } while (missed.length > 0);
+  const { planned, missed } = rollOver(writes.records, queue, availability);
+  writes.change(stamped(writes.records, intoHistory(missed, { state: "missed" }), moment));
 
-  const layout = arrange(planned, queue, availability, given.settings.protectDeadlines);
+  const layout = arrange(planned, queue, availability, writes.records.settings.protectDeadlines);
   const plan = planOf(layout, writes.records, planned, moment);
-  if (plan !== given.plan) writes.change([{ kind: "plan", record: plan }]);
-  writes.derive({ derived: derivedChanges(writes.records, layout, queue), dropped: [] });
+  if (plan !== writes.records.plan) {
+    writes.change([{ kind: "plan", record: plan }]);
+    // Which blocks are missed and which instances lapse depends on the plan too.
+    const isUnsettled =
+      missedAmong(plan.blocks, queue, availability).length > 0 ||
+      dueInstances(writes.records, moment, today.date, lastDate).derived.length > 0;
+    if (isUnsettled) return settle(writes, availability, moment);
+  }
 
+  writes.derive({ derived: derivedChanges(writes.records, layout, queue), dropped: [] });
+  return outlookOf(layout, queue);
+}
+
+/** Rolls over and plans. The same records and the same moment always give the same result. */
+export function replan(given: Records, moment: Moment): Replanned {
+  const writes = new Writes(given);
+  const outlook = settle(writes, availabilityOf(given, moment), moment);
   const { records, changes, derived, dropped } = writes;
-  return { records, changes, derived, dropped, outlook: outlookOf(layout, queue) };
+  return { records, changes, derived, dropped, outlook };
 }
 
 /** The records with an edit stamped and put in, and not yet replanned. */

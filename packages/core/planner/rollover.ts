@@ -2,6 +2,7 @@ import { asEntered, type PlanBlock, type Records } from "../records";
 import { MINUTE_MS, toInstant } from "../time";
 import { holdsFor } from "./arrange";
 import type { Availability } from "./availability";
+import { nextBlockId } from "./blocks";
 import { HOLD_AHEAD_MS } from "./holds";
 import { Layout, type Slot } from "./layout";
 import type { Job } from "./queue";
@@ -63,9 +64,12 @@ export function missedAmong(
   availability: Availability,
 ): PlanBlock[] {
   const { now, horizon } = availability;
+  const midnight = toInstant(horizon.today.end);
   const untilTonight = planned
-    .map((held) => ({ ...spanOf(held), held }))
-    .filter(({ start }) => start < horizon.today.end);
+    .filter(({ start }) => start < midnight)
+    .map((held) => ({ ...spanOf(held), held }));
+  if (untilTonight.every(({ start }) => start >= now)) return [];
+
   const isOver = ({ start, end }: Span): boolean => start < horizon.start && end <= now;
   if (untilTonight.some(isOver)) return untilTonight.filter(isOver).map(({ held }) => held);
 
@@ -82,4 +86,28 @@ export function missedAmong(
         waitingCostsDeadline(job, [...holds, ...laterToday], queue, availability));
     return isMissed && hold.held ? hold.held : [];
   });
+}
+
+/** Parts the plan's blocks into those that stay planned and those that are missed by now. */
+export function rollOver(
+  records: Records,
+  queue: readonly Job[],
+  availability: Availability,
+): { planned: PlanBlock[]; missed: PlanBlock[] } {
+  let planned = plannedBlocks(records);
+  const taken = new Set(planned.map(({ id }) => id));
+  const missed: PlanBlock[] = [];
+  for (;;) {
+    const next = missedAmong(planned, queue, availability);
+    if (next.length === 0) return { planned, missed };
+    planned = planned.filter((block) => !next.includes(block));
+    for (const block of next) {
+      // The tombstone of a tick that was undone would win over a miss with its id.
+      const id = records.planBlock.has(block.id)
+        ? nextBlockId(records, block.taskId, taken)
+        : block.id;
+      taken.add(id);
+      missed.push({ ...block, id });
+    }
+  }
 }

@@ -1,7 +1,7 @@
 import type { Context } from "../records";
 import { MINUTE_MS } from "../time";
 import type { Availability } from "./availability";
-import { cutOut, padded, type Span } from "./spans";
+import { cutOut, longestMs, padded, type Span } from "./spans";
 
 export const MIN_PART_MS = 15 * MINUTE_MS;
 
@@ -23,6 +23,8 @@ export class Room {
   private readonly breakMs: number;
   private readonly open: Record<Context, Span[]>;
   private readonly workAllowanceMs: number[] | null;
+  /** No gap is longer than this. Once the horizon is full, it turns most tasks away at once. */
+  private readonly boundMs: Record<Context, number> = { work: Infinity, private: Infinity };
 
   constructor({ horizon, open, breakMs, workAllowanceMs }: Bounds) {
     this.horizon = horizon;
@@ -39,6 +41,7 @@ export class Room {
   /** The earliest slot from `from` on for the work, or for a part of it if it may be split. */
   find(context: Context, from: number, workMs: number, splittable: boolean): Span | undefined {
     const leastMs = leastRoomMs(workMs, splittable);
+    if (leastMs > this.boundMs[context]) return undefined;
     for (const gap of this.open[context]) {
       let start = Math.max(gap.start, from);
       while (gap.end - start >= leastMs) {
@@ -48,6 +51,7 @@ export class Room {
         start = this.horizon.days[this.dayIndexAt(start)]?.end ?? gap.end;
       }
     }
+    this.boundMs[context] = longestMs(this.open[context]);
     return undefined;
   }
 

@@ -21,7 +21,7 @@ export function totalMs(spans: readonly Span[]): number {
 }
 
 export function longestMs(stretches: readonly Span[]): number {
-  return Math.max(0, ...stretches.map(({ start, end }) => end - start));
+  return stretches.reduce((longest, { start, end }) => Math.max(longest, end - start), 0);
 }
 
 export function padded({ start, end }: Span, paddingMs: number): Span {

@@ -12,6 +12,7 @@ import { expectConverged, expectSameView } from "./agreement";
 import { createDice, NothingToPick, type Dice } from "./dice";
 import { randomEdit } from "./edits";
 import { Ledger } from "./ledger";
+import { expectNoEditLost } from "./lost-edits";
 import { Wire } from "./wire";
 
 const MOVES = 40;
@@ -104,14 +105,18 @@ async function play(stage: Stage, dice: Dice, seed: number): Promise<void> {
   await wire.settle();
   for (const actor of actors) await actor.wake().then(() => actor.signIn());
   await wire.settle();
-  home.pass(MINUTE_MS);
-  await wire.settle();
   const clients = actors.map(({ client }) => client);
+  // A real timer ignores the clock being set back, but the test clock's does not.
+  if (!ledger.clocksHeld) for (const { lifecycle } of clients) lifecycle.resume();
+  for (const ms of [0, MINUTE_MS, 1000]) {
+    home.pass(ms);
+    await wire.settle();
+  }
   expectConverged(clients, await home.stored());
-  ledger.check(await home.stored());
+  expectNoEditLost(ledger, await home.stored());
 
   const { pushes } = wire;
-  for (const { account } of clients) void account.syncNow();
+  for (const { lifecycle } of clients) lifecycle.resume();
   await wire.settle();
   assert.equal(wire.pushes, pushes, "Idle devices went on writing");
   if (ledger.clocksHeld && clients.every(({ hardware }) => hardware.skewMs === 0))

@@ -118,6 +118,16 @@ it("brings Undo and Reopen to the other device after the Done has synced", async
   expect(plannedBlockOf(phone, id).start).toBe(plannedBlockOf(tablet, id).start);
 });
 
+it("keeps an Undo that is made just after midnight", async () => {
+  const { home, phone, id, expectEverywhere } = await twoDevices();
+  home.moveTo("2027-01-11 23:59");
+  const done = phone.engine.edit(finishTask(id));
+  await syncInTurn(phone);
+  home.pass(MINUTE_MS);
+  done.undo();
+  await expectEverywhere({ status: "open" });
+});
+
 describe("after a push whose answer was lost", () => {
   async function doneWithoutAnswer() {
     const pair = await twoDevices();

@@ -1,8 +1,8 @@
 import type { Change } from "@hourfern/core/records";
 
+import { toCursor } from "@hourfern/api/sync/change-time";
 import type { BackendAnswer, BackendRequest, BackendService } from "@/services/backend";
 
-import { toCursor } from "@hourfern/api/sync/change-time";
 import type { InProcessServer } from "../server/in-process";
 
 /** Decides the fate of a call. `deliver` hands it to the server, and may be used late or twice. */

@@ -1,4 +1,3 @@
-import type { Unsent } from "../device";
 import type { Change, RecordKey } from "../records";
 import type { Draft } from "./draft";
 import { compareVersions, isSameVersion } from "./merge";

@@ -88,7 +88,7 @@ export function isVoid({ local }: DeviceData, call: Pick<Pull, "userId" | "since
 /** Nothing came of this pull that is worth a write to the device's storage. */
 export function isUneventful({ local: { sync }, outbox }: DeviceData, pull: Pull): boolean {
   return (
-    pull.pulledAt === pull.since &&
+    pull.changes.length === 0 &&
     outbox.size === 0 &&
     sync.restoredFrom === null &&
     offsetFrom(sync.clockOffsetMs, pull.clock) === sync.clockOffsetMs &&

@@ -1,16 +1,20 @@
-import { startTransition, useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { motionMs } from "@/theme";
 
 /**
- * `value` once it has stood still for as long as rows take to glide, and null before the first time.
- * Costly work that depends on it stays out of the way of taps and scrolling.
+ * Runs costly `work` once `value` has stood still for as long as rows take to glide, which keeps it
+ * out of the way of taps and scrolling. Gives the latest result, and undefined before the first.
  */
-export function useSettled<T>(value: T): T | null {
-  const [settled, setSettled] = useState<T | null>(null);
+export function useSettled<Value, Result>(
+  value: Value,
+  work: (value: Value) => Result,
+): Result | undefined {
+  const [result, setResult] = useState<Result>();
+  const run = useEffectEvent(work);
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setSettled(value)), motionMs.enter);
+    const timer = setTimeout(() => setResult(run(value)), motionMs.enter);
     return () => clearTimeout(timer);
   }, [value]);
-  return settled;
+  return result;
 }

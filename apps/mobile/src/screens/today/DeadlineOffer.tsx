@@ -14,9 +14,8 @@ export function DeadlineOffer({ records }: { records: Records }): ReactNode {
   const { engine } = useRuntime();
   const actions = useTaskActions();
   // The count takes a trial replan, for which no tap should wait.
-  const settled = useSettled(records);
-  const count = settled ? savableDeadlines(settled, engine.context()) : 0;
-  if (count === 0 || records.settings.protectDeadlines) return null;
+  const count = useSettled(records, (settled) => savableDeadlines(settled, engine.context()));
+  if (!count || records.settings.protectDeadlines) return null;
   return (
     <Gliding>
       <Row

@@ -22,9 +22,9 @@ const REASONS: Record<Unscheduled["reason"], string> = {
 function RemedyButtons({ task }: { task: Task }): ReactNode {
   const { engine } = useRuntime();
   const actions = useTaskActions();
-  const records = useSettled(useEngineState((state) => state.records));
-  if (!records) return null;
-  const remedy = firstRemedy(records, task.id, engine.context());
+  const records = useEngineState((state) => state.records);
+  const remedy = useSettled(records, (settled) => firstRemedy(settled, task.id, engine.context()));
+  if (remedy === undefined) return null;
   return (
     <>
       {remedy && (

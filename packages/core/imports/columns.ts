@@ -27,6 +27,7 @@ export type Columns = Partial<Record<ColumnField, number>>;
 const COLUMN_FIELDS = Object.keys(NAMES) as ColumnField[];
 
 const KNOWN_NAMES = new Set(Object.values(NAMES).flatMap((names) => names.split(" ")));
+const STATUS_WORDS = ["todo", ...NAMES.done.split(" ")];
 
 /** A name or keyword without case, accents, punctuation or a unit in brackets. */
 export function plainWord(text: string): string {
@@ -36,8 +37,10 @@ export function plainWord(text: string): string {
     .replace(/[([][^([]{0,20}[)\]]|[^a-z\d]/g, "");
 }
 
-export function isKnownColumn(name: string): boolean {
-  return KNOWN_NAMES.has(plainWord(name));
+/** Whether `name` identifies a header row. Status words also occur in data rows, after column 0. */
+export function isKnownColumn(name: string, columnIndex: number): boolean {
+  const word = plainWord(name);
+  return KNOWN_NAMES.has(word) && (columnIndex === 0 || !STATUS_WORDS.includes(word));
 }
 
 export function matchColumns(header: readonly string[]): Columns {

@@ -28,7 +28,7 @@ const NOT_A_TABLE: [test: (text: string) => boolean, message: string][] = [
 /** Tells a file's source by its content, since its name often says nothing. */
 export function* readTaskFile(written: string): Steps<TaskFile> {
   checkFileText(written, MAX_TASK_FILE_BYTES);
-  const text = written.replace(/^\uFEFF+/, "");
+  const text = written.replace(/^\uFEFF+/, "").normalize();
   if (/^\s*(\{|\[\s*[[{"\]])/.test(text)) return googleTasksFile(text);
   if (isIcal(text)) return yield* todosFile(text);
 

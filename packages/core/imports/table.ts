@@ -12,6 +12,8 @@ export interface Row {
 export interface Table {
   header: readonly string[];
   rows: readonly Row[];
+  /** The non-empty rows up to and including the header row. */
+  leadingRows: readonly Row[];
 }
 
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -54,11 +56,14 @@ export function readTable(written: string): Table {
   const header = (data[index] ?? []).map((name) => name.trim());
   const repeatsHeader = (cells: readonly string[]): boolean =>
     header.length > 1 && header.every((name, column) => cells[column]?.trim() === name);
-  const rows = data
-    .map((cells, row) => ({ place: `Row ${row + 1}`, cells }))
-    .slice(index + 1)
-    .filter(({ cells }) => cells.some(isFilled) && !repeatsHeader(cells));
-  return { header, rows };
+  const allRows = data.map((cells, row) => ({
+    place: `Row ${row + 1}`,
+    // With a single column, a comma is part of the text.
+    cells: header.length === 1 ? [cells.join(delimiter)] : cells,
+  }));
+  const hasText = ({ cells }: Row): boolean => cells.some(isFilled);
+  const rows = allRows.slice(index + 1).filter((row) => hasText(row) && !repeatsHeader(row.cells));
+  return { header, rows, leadingRows: allRows.slice(0, index + 1).filter(hasText) };
 }
 
 export function cellAt({ cells }: Row, column: number | undefined): string {

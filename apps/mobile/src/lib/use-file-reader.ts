@@ -1,7 +1,7 @@
 import { InputError } from "@hourfern/core/records";
+import type { TextFile } from "@hourfern/core/text";
 import { useState } from "react";
 
-import type { TextFile } from "@/services/files";
 import { useRuntime } from "@/state/runtime-context";
 
 export interface FileReading {

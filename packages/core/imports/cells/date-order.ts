@@ -5,7 +5,7 @@ export const DAY_AND_MONTH =
   /^(?:\p{L}+\.?,? )?(\d\d?)([./-]) ?(\d\d?)(?:\2 ?(\d{4}|\d\d)(?!:))?\.?(?!\d)/u;
 
 /** The order that one date shows by itself. Dots are only ever written with the day first. */
-export function orderShownBy([, first, mark, second]: RegExpExecArray): DayOrder | undefined {
+function inferDayOrder([, first, mark, second]: RegExpExecArray): DayOrder | undefined {
   if (Number(second) > 12) return "mdy";
   return Number(first) > 12 || mark === "." ? "dmy" : undefined;
 }
@@ -13,7 +13,7 @@ export function orderShownBy([, first, mark, second]: RegExpExecArray): DayOrder
 /** The order that a file's dates show, and an example if some of them could be read either way. */
 export function orderOf(dates: readonly string[]): { order: DayOrder; inDoubt?: string } {
   const numeric = dates.map((date) => DAY_AND_MONTH.exec(date)).filter((match) => match !== null);
-  const shown = new Set(numeric.flatMap((match) => orderShownBy(match) ?? []));
+  const shown = new Set(numeric.flatMap((match) => inferDayOrder(match) ?? []));
   const [order = "dmy"] = shown;
   if (shown.size === 1) return { order };
   const twoWays = numeric.find(([, first, , second]) => {

@@ -34,8 +34,9 @@ export function whenAt(epochMs: number): When {
 }
 
 function instantOf({ date, time, zone }: When, usualTime: WallTime, home: string): Instant {
+  if (time === null) return toInstant(epochAt(date, usualTime, home));
   return toInstant(
-    time === null ? epochAt(date, usualTime, home) : epochAt(date, time, zone ?? home),
+    zone === "UTC" ? Date.parse(`${date}T${time}Z`) : epochAt(date, time, zone ?? home),
   );
 }
 

@@ -24,7 +24,7 @@ export const readImportance = keywords(
   [5, "5 highest"],
 );
 
-export const readContext = keywords<Context>(
+const readContext = keywords<Context>(
   ["work", "work business office job arbeit geschaftlich travail trabajo"],
   ["private", "private personal home family privat personlich personnel"],
 );

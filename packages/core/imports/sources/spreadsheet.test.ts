@@ -117,6 +117,21 @@ describe("a spreadsheet", () => {
     );
   });
 
+  it("keeps the commas in a single column", () => {
+    expect(draftsIn("Task\nBuy eggs, milk")).toEqual([{ title: "Buy eggs, milk", notes: "" }]);
+  });
+
+  it("accounts for every row when no column name is known", () => {
+    const { tasks, skipped } = previewOf("Mow,open\nSweep,open\nDust,done", {
+      columns: { title: 0, status: 1 },
+    });
+    expect(tasks.map(({ place }) => place)).toEqual(["Row 2"]);
+    expect(skipped.map(({ reason }) => reason)).toEqual([
+      "Taken for the column names",
+      "Already finished",
+    ]);
+  });
+
   it("asks for the title's column when no name tells, and takes corrections", () => {
     const file = "Chore,When\nPay rent,2027-02-01";
     expect(previewOf(file)).toMatchObject({ question: { about: "title" }, tasks: [] });

@@ -11,7 +11,7 @@ import {
   readYesOrNo,
 } from "../cells/keywords";
 import { readRrule } from "../cells/rrule";
-import { matchColumns, type ColumnField } from "../columns";
+import { isKnownColumn, matchColumns, type ColumnField } from "../columns";
 import { cellAt, type Row, type Table } from "../table";
 import { FINISHED, valueReader, type Found, type ReadContext, type TaskFile } from "../task-file";
 
@@ -60,12 +60,22 @@ function taskOf(row: Row, { header, rows }: Table, context: ReadContext): Found 
   };
 }
 
+/** Reports `leadingRows` as skipped when `header` has no known column name and is only a guess. */
+function listGuessedHeaderRows({ header, leadingRows }: Table): Found[] {
+  if (header.some(isKnownColumn)) return [];
+  const reason = "Taken for the column names";
+  return leadingRows.map(({ place, cells }) => ({ place, title: cells.join(" "), reason }));
+}
+
 export function spreadsheetFile(table: Table): TaskFile {
   return {
     source: "Spreadsheet",
     table: { header: table.header, columns: matchColumns(table.header) },
     typedDates: ({ deadline, notBefore }) =>
       table.rows.flatMap((row) => [cellAt(row, deadline), cellAt(row, notBefore)]),
-    find: (context) => mapInSteps(table.rows, (row) => taskOf(row, table, context)),
+    *find(context) {
+      const found = yield* mapInSteps(table.rows, (row) => taskOf(row, table, context));
+      return [...listGuessedHeaderRows(table), ...found];
+    },
   };
 }

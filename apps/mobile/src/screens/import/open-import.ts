@@ -1,8 +1,8 @@
 import type * as Imports from "@hourfern/core/imports";
 import { stage } from "@hourfern/core/steps";
+import type { TextFile } from "@hourfern/core/text";
 
 import { runInSlices } from "@/lib/run-in-slices";
-import type { TextFile } from "@/services/files";
 import type { Edited, Engine } from "@/state/engine";
 
 type OnProgress = (share: number) => void;

@@ -1,5 +1,6 @@
+import type { TextFile } from "@hourfern/core/text";
+
 import { runInSlices } from "@/lib/run-in-slices";
-import type { TextFile } from "@/services/files";
 
 import type { Engine } from "../engine";
 

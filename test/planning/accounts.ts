@@ -13,7 +13,13 @@ import { aTask, newId, recordsOf, windowsOn } from "@test/support/builders";
 import { blockedDate } from "@test/support/planning";
 import fc from "fast-check";
 
-const ZONES = ["Europe/Berlin", "America/New_York", "Asia/Kathmandu", "Australia/Lord_Howe", "America/Santiago"];
+const ZONES = [
+  "Europe/Berlin",
+  "America/New_York",
+  "Asia/Kathmandu",
+  "Australia/Lord_Howe",
+  "America/Santiago",
+];
 /** An ordinary Monday, and days on or shortly before the clock changes of those zones. */
 const FIRST_DATES = ["2027-01-11", "2027-03-13", "2027-03-27", "2027-09-04", "2027-10-31"];
 
@@ -77,14 +83,21 @@ export function accounts({ extras }: { extras: boolean }): fc.Arbitrary<Start> {
     settings: extras ? extraSettings : fc.constant({}),
     blockedIn: upTo(20),
     holidayIn: upTo(20),
-    meetings: fc.array(fc.tuple(upTo(1300), upTo(120), fc.boolean()), { maxLength: extras ? 4 : 0 }),
+    meetings: fc.array(fc.tuple(upTo(1300), upTo(120), fc.boolean()), {
+      maxLength: extras ? 4 : 0,
+    }),
     tasks: fc.array(tasks, { maxLength: 30, size: "max" }),
   });
   return parts.map(({ timeZone, date, ...part }) => {
     const now = epochAt(date, "00:00", timeZone) + part.second * 1000;
     const inHours = (hours: number): string => toInstant(now - (now % MINUTE_MS) + hours * HOUR_MS);
     const meetings = part.meetings.map(([start, length, daily]): Change => {
-      const times = { date, timeZone, start: toWallTime(start), end: toWallTime(start + length + 1) };
+      const times = {
+        date,
+        timeZone,
+        start: toWallTime(start),
+        end: toWallTime(start + length + 1),
+      };
       const repeat = daily ? repeatRuleSchema.parse({ unit: "day" }) : null;
       const record = { ...UNSTAMPED, ...times, id: newId(), deleted: false, title: "Call", repeat };
       return { kind: "appointment", record };
@@ -100,7 +113,8 @@ export function accounts({ extras }: { extras: boolean }): fc.Arbitrary<Start> {
           createdAt: inHours(-1 - ageInHours),
           deadline: dueInHours === null ? null : inHours(dueInHours - 5),
           notBefore: extras && startsInHours !== null ? inHours(startsInHours) : null,
-          afterTaskIds: extras && waitsFor !== null && waitsFor < index ? [derivedId(`task ${waitsFor}`)] : [],
+          afterTaskIds:
+            extras && waitsFor !== null && waitsFor < index ? [derivedId(`task ${waitsFor}`)] : [],
         }),
       ),
     });

@@ -28,6 +28,8 @@ const listedMin = ({ outlook }: Outcome, id: string): number =>
   outlook.unscheduled.find(({ taskId }) => taskId === id)?.minutes ?? 0;
 const isIn = ({ plan }: Records, block: PlanBlock): boolean =>
   plan.blocks.some(({ taskId, start }) => taskId === block.taskId && start === block.start);
+const isInHoldPeriod = ({ start }: PlanBlock, { now }: Moment): boolean =>
+  Date.parse(start) <= now + 30 * MINUTE_MS;
 const newBlocks = ({ given, records }: Outcome): PlanBlock[] =>
   records.plan.blocks.filter((block) => !isIn(given, block));
 
@@ -41,7 +43,11 @@ export const INVARIANTS: Record<string, (outcome: Outcome) => unknown[]> = {
       return Date.parse(block.start) < Date.parse(before.end) + breakMin * MINUTE_MS;
     }),
 
-  "time ahead lies in the task's own hours, clear of busy times": ({ records, outlook, moment }) => {
+  "time ahead lies in the task's own hours, clear of busy times": ({
+    records,
+    outlook,
+    moment,
+  }) => {
     const cells = cellsOf(records, moment);
     const marginMs = records.settings.appointmentMarginMin * MINUTE_MS;
     return records.plan.blocks.filter((block) => {
@@ -70,9 +76,15 @@ export const INVARIANTS: Record<string, (outcome: Outcome) => unknown[]> = {
   "only splittable tasks are split, into parts of 15 minutes or more": (outcome) =>
     openTasks(outcome).filter(({ id, splittable }) => {
       const blocks = blocksOf(outcome, id);
-      const parts = [...blocks.map((block) => minutesIn([block])), listedMin(outcome, id)].filter(Boolean);
+      const parts = [...blocks.map((block) => minutesIn([block])), listedMin(outcome, id)].filter(
+        Boolean,
+      );
       const isSplit = parts.length > 1 && !blocks.some(({ pinned }) => pinned);
-      return isSplit && (!splittable || Math.min(...parts) < 15);
+      // Parts that are all held stay, even when their task stops being splittable.
+      const mayBeSplit =
+        splittable ||
+        blocks.filter((block) => isInHoldPeriod(block, outcome.moment)).length === parts.length;
+      return isSplit && (!mayBeSplit || Math.min(...parts) < 15);
     }),
 
   "a task starts after those that it waits for": (outcome) =>
@@ -81,14 +93,20 @@ export const INVARIANTS: Record<string, (outcome: Outcome) => unknown[]> = {
         !pinned &&
         outcome.records.task
           .get(taskId)
-          ?.afterTaskIds.some((id) => listedMin(outcome, id) > 0 || blocksOf(outcome, id).some(({ end }) => end > start)),
+          ?.afterTaskIds.some(
+            (id) =>
+              listedMin(outcome, id) > 0 || blocksOf(outcome, id).some(({ end }) => end > start),
+          ),
     ),
 
   "no new work goes over the daily limit": (outcome) => {
     const { plan, task, settings } = outcome.records;
     const isWork = ({ taskId }: PlanBlock): boolean => task.get(taskId)?.context === "work";
-    const workMin = (date: string): number => minutesIn(plan.blocks.filter((block) => block.date === date && isWork(block)));
-    return newBlocks(outcome).filter((block) => isWork(block) && workMin(block.date) > (settings.dailyWorkLimitMin ?? Infinity));
+    const workMin = (date: string): number =>
+      minutesIn(plan.blocks.filter((block) => block.date === date && isWork(block)));
+    return newBlocks(outcome).filter(
+      (block) => isWork(block) && workMin(block.date) > (settings.dailyWorkLimitMin ?? Infinity),
+    );
   },
 
   "exactly the overdue, late and crowded-out tasks are at risk, and all have a reason": (outcome) =>
@@ -98,7 +116,9 @@ export const INVARIANTS: Record<string, (outcome: Outcome) => unknown[]> = {
       const isLate = blocksOf(outcome, id).some(({ end }) => Date.parse(end) > due);
       const isCrowdedOut = listedMin(outcome, id) > 0 && outlook.days.some(({ end }) => due < end);
       const expected = due < moment.now || isLate || isCrowdedOut;
-      return atRisk !== expected || (riskOf(outlook, id) !== null) !== expected || !whyHere(outlook, id);
+      return (
+        atRisk !== expected || (riskOf(outlook, id) !== null) !== expected || !whyHere(outlook, id)
+      );
     }),
 
   "each block has an id of its own and the date of its start": ({ records }) =>
@@ -113,9 +133,11 @@ export const INVARIANTS: Record<string, (outcome: Outcome) => unknown[]> = {
     given.plan.blocks.filter((block) => {
       const task = records.task.get(block.taskId);
       if (!["wait", "add", "protect"].includes(step) || !task || !isOpen(task)) return false;
-      const mayGiveWay = task.afterTaskIds.length > 0 || Date.parse(task.createdAt) > moment.now - 5 * MINUTE_MS;
-      const isHeld = !mayGiveWay && Date.parse(block.start) <= moment.now + 30 * MINUTE_MS;
-      const after = records.planBlock.get(block.id) ?? records.plan.blocks.find(({ id }) => id === block.id);
+      const mayGiveWay =
+        task.afterTaskIds.length > 0 || Date.parse(task.createdAt) > moment.now - 5 * MINUTE_MS;
+      const isHeld = !mayGiveWay && isInHoldPeriod(block, moment);
+      const after =
+        records.planBlock.get(block.id) ?? records.plan.blocks.find(({ id }) => id === block.id);
       return isHeld && (after?.start !== block.start || after.end !== block.end);
     }),
 

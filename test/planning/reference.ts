@@ -1,5 +1,13 @@
 import { live, type Context, type Moment, type Records, type Task } from "@hourfern/core/records";
-import { addDays, dateAt, epochAt, HOUR_MS, MINUTE_MS, toInstant, weekdayOf } from "@hourfern/core/time";
+import {
+  addDays,
+  dateAt,
+  epochAt,
+  HOUR_MS,
+  MINUTE_MS,
+  toInstant,
+  weekdayOf,
+} from "@hourfern/core/time";
 
 /** This reference shares no code with the planner. It thinks in cells of five minutes. */
 export const CELL_MS = 5 * MINUTE_MS;
@@ -26,7 +34,9 @@ export function cellsOf(records: Records, { now, holidays }: Moment): Map<number
 
 function sortKey(task: Task, now: number): string {
   const hours = task.deadline ? (Date.parse(task.deadline) - now) / HOUR_MS : Infinity;
-  const urgency = [60, 40, 25, 10][[hours < 0, hours <= 24, hours <= 72, hours <= 168].indexOf(true)];
+  const urgency = [60, 40, 25, 10][
+    [hours < 0, hours <= 24, hours <= 72, hours <= 168].indexOf(true)
+  ];
   const weight = { low: 1, medium: 2, high: 3 }[task.priority];
   const score = 10 * weight + 6 * task.importance + (urgency ?? 0);
   return `${999 - score} ${task.deadline ?? "never"} ${task.createdAt} ${task.id}`;
@@ -36,7 +46,9 @@ function sortKey(task: Task, now: number): string {
 export function referencePlan(records: Records, moment: Moment): string[] {
   const free = cellsOf(records, moment);
   const cells = [...free.keys()].filter((cell) => cell >= moment.now).sort((a, b) => a - b);
-  const tasks = live(records.task).sort((a, b) => (sortKey(a, moment.now) < sortKey(b, moment.now) ? -1 : 1));
+  const tasks = live(records.task).sort((a, b) =>
+    sortKey(a, moment.now) < sortKey(b, moment.now) ? -1 : 1,
+  );
   const blocks: string[] = [];
   for (const { id, context, durationMin, splittable } of tasks) {
     let left = durationMin / 5;

@@ -19,8 +19,10 @@ type Candidates = (records: Records, now: string) => { id: string }[];
 const openTasks: Candidates = (records) => live(records.task).filter(isOpen);
 const closedTasks: Candidates = (records) => live(records.task).filter((task) => !isOpen(task));
 const nextBlocks: Candidates = ({ plan }) => plan.blocks.slice(0, 4);
-const nextTasks: Candidates = ({ plan }) => plan.blocks.slice(0, 3).map(({ taskId }) => ({ id: taskId }));
-const running: Candidates = ({ plan }, now) => plan.blocks.filter(({ start, end }) => start <= now && now < end);
+const nextTasks: Candidates = ({ plan }) =>
+  plan.blocks.slice(0, 3).map(({ taskId }) => ({ id: taskId }));
+const running: Candidates = ({ plan }, now) =>
+  plan.blocks.filter(({ start, end }) => start <= now && now < end);
 
 function onOneOf(candidates: Candidates, editOf: (id: string) => Edit): fc.Arbitrary<Edit> {
   return upTo(100).map((pick): Edit => (records, context) => {
@@ -54,14 +56,20 @@ const EDITS = {
   reopen: onOneOf(closedTasks, edits.reopenTask),
   notNow: onOneOf(nextBlocks, edits.releaseBlock),
   postpone: onOneOf(nextTasks, (id) => edits.postponeTask(id, "tomorrow")),
-  resize: durations.chain((durationMin) => onOneOf(nextTasks, (id) => edits.updateTask(id, { durationMin }))),
-  rewrite: taskContents.chain((content) => onOneOf(nextTasks, (id) => edits.updateTask(id, content))),
+  resize: durations.chain((durationMin) =>
+    onOneOf(nextTasks, (id) => edits.updateTask(id, { durationMin })),
+  ),
+  rewrite: taskContents.chain((content) =>
+    onOneOf(nextTasks, (id) => edits.updateTask(id, content)),
+  ),
   startNow: onOneOf(openTasks, edits.startNow),
   extend: onOneOf(running, edits.extendBlock),
   planAgain: fc.constant(edits.planAgain()),
   doneForToday: fc.constant(edits.finishWorkForToday()),
   protect: fc.boolean().map((protectDeadlines) => changeSettings({ protectDeadlines })),
-  travel: fc.constantFrom("Asia/Tokyo", "America/Denver").map((timeZone) => changeSettings({ timeZone })),
+  travel: fc
+    .constantFrom("Asia/Tokyo", "America/Denver")
+    .map((timeZone) => changeSettings({ timeZone })),
 };
 
 /** Some time passes, often none, and the user does one thing. */

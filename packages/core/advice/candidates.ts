@@ -14,7 +14,16 @@ import {
 import { openMsBeforeDeadline } from "./risk";
 
 export interface Remedy {
-  kind: "split" | "protect" | "raise" | "start" | "unblock" | "limit" | "shorten" | "deadline";
+  kind:
+    | "split"
+    | "protect"
+    | "raise"
+    | "start"
+    | "unblock"
+    | "limit"
+    | "shorten"
+    | "context"
+    | "deadline";
   /** The text of its button. */
   label: string;
   edit: Edit;
@@ -92,6 +101,12 @@ const shorten: Candidates = ({ job, layout }) => {
     });
 };
 
+const switchContext: Candidates = ({ job, layout }) => {
+  if (layout.availability.hours[job.task.context].length > 0) return [];
+  const context = job.task.context === "work" ? "private" : "work";
+  return [changing(job, "context", `Make it a ${context} task`, { context })];
+};
+
 /** A later deadline lowers the score, so the day on which the task now ends may not be enough. */
 const SPARE_DAYS = [0, 1, 3, 7];
 
@@ -115,5 +130,15 @@ const moveDeadline: Candidates = ({ job, layout, settings: { timeZone } }) => {
 };
 
 /** Those that cost the user least come first. */
-export const CANDIDATES = [split, protect, unblock, raise, liftLimit, start, shorten, moveDeadline];
+export const CANDIDATES = [
+  split,
+  protect,
+  unblock,
+  raise,
+  liftLimit,
+  start,
+  shorten,
+  switchContext,
+  moveDeadline,
+];
 export const CANDIDATES_WHEN_OVERDUE = [moveDeadline];

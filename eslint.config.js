@@ -11,13 +11,20 @@ const inApp = (...folders) => folders.map((folder) => `${APP}/src/${folder}`);
 
 /** Imports point one way: routes, screens, state, core. */
 const BOUNDARIES = [
-  { target: [CORE, APP, API], from: ["dev", "test", "bench", "scripts"], message: "Nothing that ships imports tooling." },
+  {
+    target: [CORE, APP, API],
+    from: ["dev", "test", "bench", "scripts"],
+    message: "Nothing that ships imports tooling.",
+  },
   { target: CORE, from: "apps" },
   { target: API, from: APP },
   { target: APP, from: API },
   { target: `${APP}/src`, from: `${APP}/platform`, message: "An entry point hands services in." },
   { target: inApp("screens"), from: inApp("app") },
-  { target: inApp("components", "lib", "state", "services", "widgets"), from: inApp("app", "screens") },
+  {
+    target: inApp("components", "lib", "state", "services", "widgets"),
+    from: inApp("app", "screens"),
+  },
   { target: inApp("state", "services"), from: inApp("components") },
   { target: inApp("services"), from: inApp("state") },
 ];
@@ -27,13 +34,24 @@ const MISSING_IN_HERMES = [
   { property: "toSorted" },
   { object: "Object", property: "groupBy" },
   { object: "Map", property: "groupBy" },
-  ...["supportedValuesOf", "DisplayNames", "PluralRules", "RelativeTimeFormat", "ListFormat", "Segmenter"].map(
-    (property) => ({ object: "Intl", property }),
-  ),
+  ...[
+    "supportedValuesOf",
+    "DisplayNames",
+    "PluralRules",
+    "RelativeTimeFormat",
+    "ListFormat",
+    "Segmenter",
+  ].map((property) => ({ object: "Intl", property })),
 ].map((entry) => ({ ...entry, message: "Hermes lacks it." }));
 
 export default defineConfig([
-  globalIgnores(["**/dist", "**/.expo", "**/expo-env.d.ts", `${APP}/{ios,android}`, `${CORE}/holidays/data`]),
+  globalIgnores([
+    "**/dist",
+    "**/.expo",
+    "**/expo-env.d.ts",
+    `${APP}/{ios,android}`,
+    `${CORE}/holidays/data`,
+  ]),
   expo,
   {
     linterOptions: { noInlineConfig: true },
@@ -60,7 +78,7 @@ export default defineConfig([
     },
   },
   {
-    files: ["**/*.js"],
+    files: ["**/*.{js,cjs}"],
     languageOptions: { globals: { __dirname: "readonly" } },
   },
   {

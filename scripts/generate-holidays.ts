@@ -71,7 +71,10 @@ function writeCountry(country: string, name: string): Country {
     const without = missingFrom(local, national).map(({ date }) => date);
     if (own.length + without.length === 0) continue;
     file.regions[state] = { years: byYear(own), without };
-    regions.push({ code: state, name: englishStates[(country + state).toLowerCase()] ?? stateName });
+    regions.push({
+      code: state,
+      name: englishStates[(country + state).toLowerCase()] ?? stateName,
+    });
   }
   write(`${code}.json`, `${JSON.stringify(file)}\n`);
   return { code, name, regions: regions.sort((a, b) => a.name.localeCompare(b.name, "en")) };

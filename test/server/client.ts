@@ -43,7 +43,11 @@ export async function succeeded<Body>(answer: Promise<Answer<Body>>): Promise<Bo
   return body;
 }
 
-export function createClient(url: string, send: Fetch = fetch, headers: Record<string, string> = {}): Client {
+export function createClient(
+  url: string,
+  send: Fetch = fetch,
+  headers: Record<string, string> = {},
+): Client {
   const client: Client = {
     async call<Body>(request: string, body?: unknown) {
       const [method, path = ""] = request.split(" ");
@@ -59,13 +63,17 @@ export function createClient(url: string, send: Fetch = fetch, headers: Record<s
     with: (more) => createClient(url, send, { ...headers, ...more }),
     as: (token) => client.with({ authorization: `Bearer ${token}` }),
     push: (ops) => succeeded(client.call("POST /sync", { ops })),
-    pull: (since) => succeeded(client.call(since ? `GET /sync?since=${encodeURIComponent(since)}` : "GET /sync")),
+    pull: (since) =>
+      succeeded(client.call(since ? `GET /sync?since=${encodeURIComponent(since)}` : "GET /sync")),
     tasks: async () => tasksIn(await client.pull()),
     async watch() {
       const abort = new AbortController();
       const { status, body } = await send(`${url}/sync/events`, { headers, signal: abort.signal });
       if (status !== 200 || !body) throw new Error(`The stream was refused with ${status}`);
-      const events = body.pipeThrough(new TextDecoderStream()).pipeThrough(new EventSourceParserStream()).getReader();
+      const events = body
+        .pipeThrough(new TextDecoderStream())
+        .pipeThrough(new EventSourceParserStream())
+        .getReader();
       await events.read();
       return { next: async () => (await events.read()).value?.data, stop: () => abort.abort() };
     },

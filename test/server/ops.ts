@@ -12,12 +12,22 @@ export function taskOp(task: Task, fields: object = {}): Change<"task"> {
 export function planOp(taskId: string, planVersion = 1, date = "2027-01-11"): Change<"plan"> {
   const times = { date, start: instant(`${date} 14:00`), end: instant(`${date} 15:00`) };
   const block = { ...STAMPED, ...times, id: newId(), deleted: false, taskId, planVersion };
-  return { kind: "plan", record: { ...STAMPED, planVersion, blocks: [{ ...block, state: "planned" }] } };
+  return {
+    kind: "plan",
+    record: { ...STAMPED, planVersion, blocks: [{ ...block, state: "planned" }] },
+  };
 }
 
 export function endpointOp(pushToken: string): Change<"deviceEndpoint"> {
   return {
     kind: "deviceEndpoint",
-    record: { ...STAMPED, id: newId(), deleted: false, platform: "ios", pushToken, endpointRef: "phone" },
+    record: {
+      ...STAMPED,
+      id: newId(),
+      deleted: false,
+      platform: "ios",
+      pushToken,
+      endpointRef: "phone",
+    },
   };
 }

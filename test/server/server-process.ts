@@ -22,8 +22,14 @@ export async function startServerProcess(
   entry: string[],
   settings: Record<string, string>,
 ): Promise<ServerProcess> {
-  const env = { PORT: String(await freePort()), MAIL_FROM: "Hourfern <hello@hourfern.test>", ...settings };
-  const child = spawn(process.execPath, entry, { env: { ...process.env, TRUST_PROXY: "", LISTEN_ADDRESS: "127.0.0.1", ...env } });
+  const env = {
+    PORT: String(await freePort()),
+    MAIL_FROM: "Hourfern <hello@hourfern.test>",
+    ...settings,
+  };
+  const child = spawn(process.execPath, entry, {
+    env: { ...process.env, TRUST_PROXY: "", LISTEN_ADDRESS: "127.0.0.1", ...env },
+  });
   const closed = once(child, "close");
   let output = "";
 

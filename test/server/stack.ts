@@ -34,7 +34,10 @@ export async function startStack(): Promise<Stack> {
   }
 
   try {
-    const server = await startServerProcess(RELEASE, { DATABASE_URL: database.url, SMTP_URL: catcher.smtpUrl });
+    const server = await startServerProcess(RELEASE, {
+      DATABASE_URL: database.url,
+      SMTP_URL: catcher.smtpUrl,
+    });
     return { url: server.url, stop: () => server.stop().then(clearUp) };
   } catch (error) {
     await clearUp();

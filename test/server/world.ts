@@ -29,11 +29,18 @@ export function newEmail(): string {
   return `${randomUUID()}@example.com`;
 }
 
-export async function openWorld(given: Partial<Services> = {}, options?: AppOptions): Promise<World> {
+export async function openWorld(
+  given: Partial<Services> = {},
+  options?: AppOptions,
+): Promise<World> {
   let now = at(MONDAY_10);
   const server = await openInProcessServer({ now: () => now, ...given }, options);
   const guest = createClient("http://localhost", server.fetch);
-  const deviceOf = (email: string, signedIn: SignedIn): Device => ({ ...guest.as(signedIn.token), ...signedIn, email });
+  const deviceOf = (email: string, signedIn: SignedIn): Device => ({
+    ...guest.as(signedIn.token),
+    ...signedIn,
+    email,
+  });
 
   async function requestCode(email: string): Promise<string> {
     await succeeded(guest.call("POST /auth/code/request", { email }));

@@ -39,7 +39,9 @@ function changesToRestore(records: Records, saved: Records): Change[] {
   // Where tasks have been planned since, the export's plan would only turn into false misses.
   const takesPlan = records.task.size === 0;
   const wanted = everyRecord(saved)
-    .filter(({ kind, record }) => (kind === "task" ? !isGenerated(record) : kind !== "plan" || takesPlan))
+    .filter(({ kind, record }) =>
+      kind === "task" ? !isGenerated(record) : kind !== "plan" || takesPlan,
+    )
     .map((change) => relink(change, (key) => isDeleted(records, key)));
   const wantedKeys = new Set(wanted.map(keyOf));
 
@@ -47,7 +49,9 @@ function changesToRestore(records: Records, saved: Records): Change[] {
     const current = lookUp(records, keyOf(change));
     return !current || !dequal(contentOf(current), contentOf(change));
   });
-  const otherWindows = live(records.timeWindow).filter(({ id }) => !wantedKeys.has(`timeWindow:${id}`));
+  const otherWindows = live(records.timeWindow).filter(
+    ({ id }) => !wantedKeys.has(`timeWindow:${id}`),
+  );
   // Work ticked off since would finish a task that the export has open.
   const laterWork = live(records.planBlock).filter(
     ({ id, taskId, state }) =>
@@ -68,7 +72,11 @@ export function previewRestore(records: Records, backup: BackupContents): Restor
   return { added: ids.length - reverted, reverted };
 }
 
-export function restorePatch(data: DeviceData, backup: BackupContents, moment: Moment): DevicePatch {
+export function restorePatch(
+  data: DeviceData,
+  backup: BackupContents,
+  moment: Moment,
+): DevicePatch {
   const restored = changesToRestore(data.records, backup.records);
   const savedStamps = new Map(restored.map((change) => [keyOf(change), change.record.updatedAt]));
   const patch = editPatch(data, restored, moment);
@@ -78,5 +86,9 @@ export function restorePatch(data: DeviceData, backup: BackupContents, moment: M
     if (lookUp(data.records, key)) return change;
     return { ...change, record: { ...change.record, updatedAt: savedStamps.get(key) } } as Change;
   });
-  return { ...patch, changes, local: { sync: { ...data.local.sync, restoredFrom: backup.exportedAt } } };
+  return {
+    ...patch,
+    changes,
+    local: { sync: { ...data.local.sync, restoredFrom: backup.exportedAt } },
+  };
 }

@@ -12,7 +12,10 @@ const DATE_WORD =
 
 /** chrono-node sees only these runs. Given a whole line, it takes "get" and "eat" for zones. */
 const DATE_WORDS = wholeWords(`${DATE_WORD}(?:,? +${DATE_WORD}){0,11}`);
-const WORTH_PARSING = new RegExp(`\\d|day|night|noon|morning|evening|t[om]m?[or]|week|month|year|hour|${WEEKDAY}`, "i");
+const WORTH_PARSING = new RegExp(
+  `\\d|day|night|noon|morning|evening|t[om]m?[or]|week|month|year|hour|${WEEKDAY}`,
+  "i",
+);
 
 const START_CUE = /\b(?:not before|start(?:s|ing)?(?: from)?:?|from|after)(?: on)?(?: the)? +$/i;
 const DEADLINE_CUE = /\b(?:due(?: by| on)?:?|deadline:?|by|before|until|till|on)(?: the)? +$/i;
@@ -20,7 +23,9 @@ const DEADLINE_CUE = /\b(?:due(?: by| on)?:?|deadline:?|by|before|until|till|on)
 const NAMING_WORD =
   /\b(?:the|an?|my|our|your|last|past|every|black|good|cyber|of|about|version|release|chapter|section|step|page|room) +$/i;
 /** These are everyday words and numbers too: "sat", "1/2", "May 5". */
-const AMBIGUOUS = wholeText("sun|sat|wed|mon|\\d+/\\d+|at \\d+|\\d+:\\d+|(?:may|march) \\d+|\\d+ (?:may|march)");
+const AMBIGUOUS = wholeText(
+  "sun|sat|wed|mon|\\d+/\\d+|at \\d+|\\d+:\\d+|(?:may|march) \\d+|\\d+ (?:may|march)",
+);
 const ONLY_WHEN_CUED = wholeText("\\d+\\.\\d+(?:\\.\\d\\d)?|\\d\\d?-\\d+(?:-\\d\\d)?|24/7|weekend");
 
 const DAY_PARTS: [name: RegExp, start: WallTime, end: WallTime][] = [
@@ -40,7 +45,8 @@ function mentionsIn(line: string, context: CaptureContext): DateMention[] {
       })),
     )
     .filter(({ namesDay, time, start, end }) => {
-      const wholeWord = !/[\w./:-]/.test(line[start - 1] ?? "") && !/^[./:-]?\w/.test(line.slice(end));
+      const wholeWord =
+        !/[\w./:-]/.test(line[start - 1] ?? "") && !/^[./:-]?\w/.test(line.slice(end));
       return wholeWord && (namesDay || time !== null || /^this /i.test(line.slice(start, end)));
     });
 }
@@ -56,7 +62,8 @@ export function findDates(line: string, context: CaptureContext): Reading[] {
   function read(field: "deadline" | "notBefore", when: DateAndTime, span: TextSpan): Reading {
     const text = line.slice(span.start, span.end);
     const [, from, to] = DAY_PARTS.find(([name]) => name.test(text)) ?? [];
-    const time = when.time ?? (field === "deadline" ? (to ?? DATE_ONLY_DEADLINE) : (from ?? "00:00"));
+    const time =
+      when.time ?? (field === "deadline" ? (to ?? DATE_ONLY_DEADLINE) : (from ?? "00:00"));
     return { ...span, field, value: toInstant(epochAt(when.date, time, context.zone)) };
   }
 

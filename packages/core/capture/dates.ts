@@ -52,7 +52,10 @@ function partsOf(parts: ParsedResult["start"], text: string): DateAndTime {
 }
 
 /** Every date or time that chrono-node sees in `text`, as the next such moment. */
-export function dateMentions(text: string, { now, zone, dateOrder }: CaptureContext): DateMention[] {
+export function dateMentions(
+  text: string,
+  { now, zone, dateOrder }: CaptureContext,
+): DateMention[] {
   const chrono = dateOrder === "dmy" ? DAY_FIRST : MONTH_FIRST;
   // chrono-node ignores zone names, so it gets the zone's wall clock and gives wall clocks back.
   const parseAt = (time: WallTime): ParsedResult[] =>

@@ -17,7 +17,9 @@ const IN_CELL = wholeText(DURATION);
 const NO_LENGTH_AFTER = /\b(?:in|within|every) $/i;
 
 function minutesOf({ groups = {} }: RegExpExecArray): number {
-  const hours = groups.one ? 1 : Number((groups.hours ?? groups.clockHours ?? "0").replace(",", "."));
+  const hours = groups.one
+    ? 1
+    : Number((groups.hours ?? groups.clockHours ?? "0").replace(",", "."));
   const rest = groups.rest ?? groups.bareRest ?? groups.clockRest ?? groups.minutes;
   return Math.round(hours * 60) + ((groups.half ?? groups.andHalf) ? 30 : Number(rest ?? 0));
 }

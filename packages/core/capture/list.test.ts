@@ -2,7 +2,8 @@ import { at, BERLIN, MONDAY_10 } from "@test/support/builders";
 
 import { readList } from ".";
 
-const read = (text: string) => readList(text, { now: at(MONDAY_10), zone: BERLIN, dateOrder: "dmy" });
+const read = (text: string) =>
+  readList(text, { now: at(MONDAY_10), zone: BERLIN, dateOrder: "dmy" });
 
 test.each(["- ", "* ", "• ", "  – ", "1. ", "12) ", "a) ", "[ ] ", "- [ ] ", "☐ ", "\t", "\ufeff"])(
   "the marker %j is not part of the title",

@@ -4,7 +4,8 @@ import { draftOfLine } from "./drafts";
 
 const MAX_LINES = 500;
 
-const BULLET = /^(?:[-*+>–—]\s+|[-•◦▪▫‣·●○■□→⁃]\s*|\(?(?:\d{1,3}|[a-z])\)\s*|\d{1,3}\.(?:\s+|(?=[^\d\s])))/;
+const BULLET =
+  /^(?:[-*+>–—]\s+|[-•◦▪▫‣·●○■□→⁃]\s*|\(?(?:\d{1,3}|[a-z])\)\s*|\d{1,3}\.(?:\s+|(?=[^\d\s])))/;
 const CHECK_BOX = /^(?:\[ ?\]|[☐◻⬜]\ufe0f?|(\[[x✓]\]|[☑☒✓✔✅]\ufe0f?))\s*/i;
 const HEADING = /^#{1,6} |:$/;
 const RULE = /^[-=*_~\s]*$/;

@@ -12,7 +12,9 @@ export function findMarks(line: string): Reading[] {
     readings.push({ ...spanOf(match), field: "context", value: match[1] ? "work" : "private" });
   }
   for (const match of line.matchAll(PRIORITY)) {
-    const value = PRIORITIES.find((priority) => priority.startsWith(match[0].slice(1).toLowerCase()));
+    const value = PRIORITIES.find((priority) =>
+      priority.startsWith(match[0].slice(1).toLowerCase()),
+    );
     if (value) readings.push({ ...spanOf(match), field: "priority", value });
   }
   for (const match of line.matchAll(IMPORTANCE)) {

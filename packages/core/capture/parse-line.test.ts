@@ -78,7 +78,10 @@ test("dates are meant in the Settings zone, across a change of the clocks too", 
 });
 
 test("a start and a deadline are told apart by their cue words", () => {
-  const expected = { notBefore: instant("2027-01-13 00:00"), deadline: instant("2027-01-15 23:59") };
+  const expected = {
+    notBefore: instant("2027-01-13 00:00"),
+    deadline: instant("2027-01-15 23:59"),
+  };
   expect(parse("Pack starting Wed by Fri").fields).toEqual(expected);
   expect(parse("Pack from Wed to Fri")).toMatchObject({ title: "Pack", fields: expected });
 });
@@ -148,7 +151,10 @@ test("a line of details alone is its own title, and a long one is kept in the no
 });
 
 test("a cell holds a date, a repeat or both", () => {
-  expect(readSchedule("10 Apr 17:15", context)).toMatchObject({ date: "2027-04-10", time: "17:15" });
+  expect(readSchedule("10 Apr 17:15", context)).toMatchObject({
+    date: "2027-04-10",
+    time: "17:15",
+  });
   expect(readSchedule("ev sun", context)).toMatchObject({ repeat: { weekdays: [7] }, date: null });
   expect(readSchedule("every weekday at 9", context)).toMatchObject({ time: "09:00" });
   expect(readSchedule("when it rains", context)).toBeNull();
@@ -157,7 +163,10 @@ test("a cell holds a date, a repeat or both", () => {
 test("no line makes the parser throw or lose a word", () => {
   const details =
     "by|from|until|Fri|3pm|15.3.|31.2.|99/99|1h30|0m|every|other|week|daily|!high|#work|*4|in|9999|years|at|to|May|(|)|,|-|24:00|tomorrow|0001-01-01";
-  const word = fc.oneof(fc.constantFrom(...details.split("|")), fc.string({ unit: "grapheme", maxLength: 5 }));
+  const word = fc.oneof(
+    fc.constantFrom(...details.split("|")),
+    fc.string({ unit: "grapheme", maxLength: 5 }),
+  );
   const letters = (text: string) => [...text.replace(/[^\p{L}\p{N}]/gu, "")].sort().join("");
   fc.assert(
     fc.property(fc.array(word, { maxLength: 14, size: "max" }), (words) => {

@@ -28,7 +28,7 @@ const FINDERS = [findMarks, findRepeats, findDurations, findDates, findClosingAd
 function withoutVerbatim(line: string, keptAsWords: readonly string[]): string {
   const spans = [...line.matchAll(VERBATIM)].map(spanOf);
   for (const words of keptAsWords.filter(Boolean)) {
-    for (let start = -1; (start = line.indexOf(words, start + 1)) >= 0; ) {
+    for (let start = -1; (start = line.indexOf(words, start + 1)) >= 0;) {
       spans.push({ start, end: start + words.length });
     }
   }
@@ -78,7 +78,9 @@ export function parseLine(
   });
 
   // "every Monday until 1 March" ends the repeat.
-  const until = phrases.find(({ field, text }) => field === "deadline" && /^(?:un)?till? /i.test(text));
+  const until = phrases.find(
+    ({ field, text }) => field === "deadline" && /^(?:un)?till? /i.test(text),
+  );
   if (until && fields.repeat && fields.deadline) {
     fields.repeat = { ...fields.repeat, until: dateAt(Date.parse(fields.deadline), context.zone) };
     delete fields.deadline;

@@ -1,13 +1,7 @@
 import type { TaskDraft } from "../records";
 
 export type CapturedField =
-  | "durationMin"
-  | "deadline"
-  | "notBefore"
-  | "priority"
-  | "importance"
-  | "context"
-  | "repeat";
+  "durationMin" | "deadline" | "notBefore" | "priority" | "importance" | "context" | "repeat";
 
 export interface TextSpan {
   start: number;

@@ -31,9 +31,24 @@ export interface Call {
 
 /** The calls that the app makes. All but the first three need the bearer token. */
 export const CALLS = {
-  requestCode: { method: "POST", path: "/auth/code/request", body: codeRequestSchema, answer: codeSentSchema },
-  signInWithCode: { method: "POST", path: "/auth/code/verify", body: codeSignInSchema, answer: signedInSchema },
-  signInWithPassword: { method: "POST", path: "/auth/password", body: passwordSignInSchema, answer: signedInSchema },
+  requestCode: {
+    method: "POST",
+    path: "/auth/code/request",
+    body: codeRequestSchema,
+    answer: codeSentSchema,
+  },
+  signInWithCode: {
+    method: "POST",
+    path: "/auth/code/verify",
+    body: codeSignInSchema,
+    answer: signedInSchema,
+  },
+  signInWithPassword: {
+    method: "POST",
+    path: "/auth/password",
+    body: passwordSignInSchema,
+    answer: signedInSchema,
+  },
   signOut: { method: "POST", path: "/auth/sign-out" },
   push: { method: "POST", path: "/sync", body: pushSchema, answer: pushAnswerSchema },
   pull: { method: "GET", path: "/sync", query: pullQuerySchema, answer: pullAnswerSchema },
@@ -42,7 +57,11 @@ export const CALLS = {
   deleteAccount: { method: "DELETE", path: "/account" },
   setPassword: { method: "PUT", path: "/account/password", body: newPasswordSchema },
   listDevices: { method: "GET", path: "/account/devices", answer: deviceListSchema },
-  signOutDevice: { method: "DELETE", path: "/account/devices/:id", params: z.object({ id: idField("id") }) },
+  signOutDevice: {
+    method: "DELETE",
+    path: "/account/devices/:id",
+    params: z.object({ id: idField("id") }),
+  },
   startFeed: { method: "POST", path: "/account/feed", answer: feedAddressSchema },
   stopFeed: { method: "DELETE", path: "/account/feed" },
 } as const satisfies Record<string, Call>;

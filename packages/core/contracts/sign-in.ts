@@ -26,7 +26,12 @@ const codeField = z
 /** The user never types this name, so an odd one is tidied and not refused. */
 const deviceNameField = z
   .string("deviceName must be text")
-  .overwrite((name) => name.slice(0, MAX_DEVICE_NAME_LENGTH).replace(/\p{Cc}/gu, " ").trim())
+  .overwrite((name) =>
+    name
+      .slice(0, MAX_DEVICE_NAME_LENGTH)
+      .replace(/\p{Cc}/gu, " ")
+      .trim(),
+  )
   .optional()
   .describe("Shown in the account's list of devices.");
 

@@ -14,7 +14,7 @@ import {
 import { compare } from "./compare";
 import { byStart, without, type Span } from "./spans";
 
-export const HORIZON_DAYS = 14;
+const HORIZON_DAYS = 14;
 
 export interface HorizonDay extends Span {
   date: IsoDate;

@@ -2,16 +2,15 @@ export { arrange } from "./arrange";
 export { availabilityOf, type Availability } from "./availability";
 export { nextBlockId, plannedBlock, revisedPlan } from "./blocks";
 export { doneBlocksOf, minutesIn } from "./history";
-export { HORIZON_DAYS, type HorizonDay } from "./horizon";
+export type { HorizonDay } from "./horizon";
 export * from "./outlook";
 export { Layout, type Slot } from "./layout";
 export type { Job } from "./queue";
 export { replan, tryEdit, withEdit } from "./replan";
 export { plannedBlocks } from "./rollover";
 export { leastRoomMs, partMs, Room } from "./room";
-export { scoreParts, type ScoreParts } from "./score";
+export { scoreParts } from "./score";
 export {
-  joined,
   longestMs,
   overlaps,
   padded,

@@ -8,4 +8,3 @@ export const blockedDateSchema = z.object({
   reason: z.enum(["holiday", "manual"], "Reason must be holiday or manual"),
   label: textField("Label", MAX_TITLE_LENGTH),
 });
-export type BlockedDate = z.infer<typeof blockedDateSchema>;

@@ -32,7 +32,7 @@ export type RecordOf<K extends Kind> = z.infer<(typeof RECORD_SCHEMAS)[K]>;
 export type SingleKind = "settings" | "plan";
 export type ListedKind = Exclude<Kind, SingleKind>;
 
-export function isSingleKind(kind: Kind): kind is SingleKind {
+function isSingleKind(kind: Kind): kind is SingleKind {
   return kind === "settings" || kind === "plan";
 }
 

@@ -1,8 +1,8 @@
 export { isDeletion, shareable } from "./content";
 export { holdsOtherAccount, joinPatch, leavePatch } from "./join";
-export { compareVersions, replacesStored, restamped, stampOf } from "./merge";
+export { compareVersions, replacesStored } from "./merge";
 export { isUneventful, isVoid, pullPatch, replanCauseOf, type Pull } from "./pull";
 export { hasUnsent, nextBatch, pushPatch, retryPatch, sendingPatch, type Push } from "./push";
 export { changedFields } from "./rebase";
 export { serverAddressField } from "./server-address";
-export { pendingOps, refusedChanges, type RefusedChange } from "./waiting";
+export { pendingOps, refusedChanges } from "./waiting";

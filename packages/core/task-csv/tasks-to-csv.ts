@@ -46,5 +46,7 @@ export function tasksToCsv({ task: tasks, settings: { timeZone } }: Records): st
     local(task.createdAt),
   ]);
   // Quoting every cell keeps it whole in a spreadsheet that also splits at semicolons.
-  return BYTE_ORDER_MARK + Papa.unparse([COLUMNS, ...rows], { quotes: true, escapeFormulae: FORMULA });
+  return (
+    BYTE_ORDER_MARK + Papa.unparse([COLUMNS, ...rows], { quotes: true, escapeFormulae: FORMULA })
+  );
 }

@@ -79,7 +79,7 @@ export function startNow(taskId: string): Edit {
   };
 }
 
-export function canExtend(task: Task): boolean {
+function canExtend(task: Task): boolean {
   return task.durationMin + EXTENSION_MIN <= MAX_DURATION_MIN;
 }
 

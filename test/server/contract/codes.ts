@@ -7,7 +7,8 @@ import { newEmail, times, type World } from "../world";
 const otherThan = (code: string): string => (code === "000000" ? "000001" : "000000");
 
 export function describeCodes(world: World): void {
-  const ask = (email: unknown): Promise<Answer> => world.guest.call("POST /auth/code/request", { email });
+  const ask = (email: unknown): Promise<Answer> =>
+    world.guest.call("POST /auth/code/request", { email });
 
   it("creates the account when its code is verified, and not before", async () => {
     const email = newEmail();
@@ -33,12 +34,18 @@ export function describeCodes(world: World): void {
     expect(body.userId).toBe(userId);
   });
 
-  it.each([undefined, 7, "", "ada", "ada@host", "a@b.de, c@d.de", "a@b.de\r\nBcc: c@d.de", "a\0@b.de"])(
-    "refuses the address %j by name",
-    async (email) => {
-      expect(await ask(email)).toMatchObject({ status: 400, body: { field: "email" } });
-    },
-  );
+  it.each([
+    undefined,
+    7,
+    "",
+    "ada",
+    "ada@host",
+    "a@b.de, c@d.de",
+    "a@b.de\r\nBcc: c@d.de",
+    "a\0@b.de",
+  ])("refuses the address %j by name", async (email) => {
+    expect(await ask(email)).toMatchObject({ status: 400, body: { field: "email" } });
+  });
 
   it("takes a code once, even when it is sent several times at once", async () => {
     const email = newEmail();

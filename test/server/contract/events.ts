@@ -18,12 +18,15 @@ export function describeEvents(world: World): void {
     watch.stop();
   });
 
-  it.each(["POST /auth/sign-out", "DELETE /account"])("ends with a last event after %s", async (request) => {
-    const phone = await world.device();
-    const watch = await phone.watch();
-    await phone.call(request);
-    expect([await watch.next(), await watch.next()]).toEqual(["unknown", undefined]);
-  });
+  it.each(["POST /auth/sign-out", "DELETE /account"])(
+    "ends with a last event after %s",
+    async (request) => {
+      const phone = await world.device();
+      const watch = await phone.watch();
+      await phone.call(request);
+      expect([await watch.next(), await watch.next()]).toEqual(["unknown", undefined]);
+    },
+  );
 
   it("stays open when another device signs out", async () => {
     const phone = await world.device();

@@ -1,5 +1,10 @@
 import { replan } from "@hourfern/core/planner";
-import { EMPTY_TASK_DRAFT, everyRecord, repeatRuleSchema, withChanges } from "@hourfern/core/records";
+import {
+  EMPTY_TASK_DRAFT,
+  everyRecord,
+  repeatRuleSchema,
+  withChanges,
+} from "@hourfern/core/records";
 import { addTasks } from "@hourfern/core/tasks";
 
 import { aTask, momentAt, MONDAY_10, recordsOf } from "../../support/builders";
@@ -34,7 +39,11 @@ export function describeFeed(world: World): void {
   it("shows a repeat's instances, which no device uploads", async () => {
     const phone = await world.device();
     const [empty, moment] = [recordsOf(), momentAt(MONDAY_10)];
-    const draft = { ...EMPTY_TASK_DRAFT, title: "Review", repeat: repeatRuleSchema.parse({ unit: "week" }) };
+    const draft = {
+      ...EMPTY_TASK_DRAFT,
+      title: "Review",
+      repeat: repeatRuleSchema.parse({ unit: "week" }),
+    };
     const entered = withChanges(empty, addTasks([draft])(empty, moment));
     await phone.push([...everyRecord(entered), ...replan(entered, moment).changes]);
     const { body } = await world.guest.call<string>(await startFeed(phone));
@@ -50,13 +59,16 @@ export function describeFeed(world: World): void {
     expect(body).not.toContain("VEVENT");
   });
 
-  it.each(["DELETE /account/feed", "POST /account/feed", "DELETE /account"])("is revoked by %s", async (request) => {
-    const phone = await world.device();
-    const feed = await startFeed(phone);
-    expect((await world.guest.call(feed)).status).toBe(200);
-    await succeeded(phone.call(request));
-    expect((await world.guest.call(feed)).status).toBe(404);
-  });
+  it.each(["DELETE /account/feed", "POST /account/feed", "DELETE /account"])(
+    "is revoked by %s",
+    async (request) => {
+      const phone = await world.device();
+      const feed = await startFeed(phone);
+      expect((await world.guest.call(feed)).status).toBe(200);
+      await succeeded(phone.call(request));
+      expect((await world.guest.call(feed)).status).toBe(404);
+    },
+  );
 
   it("does not mix up its token with a session's", async () => {
     const phone = await world.device();

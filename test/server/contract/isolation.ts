@@ -35,7 +35,9 @@ export function describeIsolation(world: World): void {
 
       const { userId, email } = owner;
       const ops = [taskOp(task, { userId, title: "Taken over", deleted: true })];
-      const body = request.startsWith("GET") ? undefined : { userId, email, ops, password: "taken over" };
+      const body = request.startsWith("GET")
+        ? undefined
+        : { userId, email, ops, password: "taken over" };
       const answer = await other.call(`${request.replace(":id", deviceId)}?userId=${userId}`, body);
 
       expect(request.endsWith(":id") ? [404] : [200, 204]).toContain(answer.status);
@@ -87,6 +89,8 @@ export function describeIsolation(world: World): void {
 
     const password = "his password";
     await ben.call("PUT /account/password", { password });
-    expect((await world.guest.call("POST /auth/password", { email: ada.email, password })).status).toBe(401);
+    expect(
+      (await world.guest.call("POST /auth/password", { email: ada.email, password })).status,
+    ).toBe(401);
   });
 }

@@ -58,8 +58,11 @@ export function describeMerging(world: World): void {
   it("replaces a plan whole with a higher planVersion, and never with a lower one", async () => {
     const phone = await world.device();
     const taskId = newId();
-    for (const plan of [planOp(newId(), 1), planOp(taskId, 3), planOp(newId(), 2)]) await phone.push([plan]);
-    expect((await phone.pull()).changes).toMatchObject([{ record: { planVersion: 3, blocks: [{ taskId }] } }]);
+    for (const plan of [planOp(newId(), 1), planOp(taskId, 3), planOp(newId(), 2)])
+      await phone.push([plan]);
+    expect((await phone.pull()).changes).toMatchObject([
+      { record: { planVersion: 3, blocks: [{ taskId }] } },
+    ]);
   });
 
   it("keeps the latest of many edits that arrive at once", async () => {

@@ -67,7 +67,7 @@ export function describePulling(world: World): void {
     });
 
     const seen: string[] = [];
-    for (let since: string | undefined, isLastPull = false; !isLastPull; ) {
+    for (let since: string | undefined, isLastPull = false; !isLastPull;) {
       isLastPull = writersLeft === 0;
       const page = await phone.pull(since);
       seen.push(...tasksIn(page).map(({ id }) => id));

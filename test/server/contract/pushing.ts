@@ -14,7 +14,9 @@ export function describePushing(world: World): void {
     const ops = everyRecord(recordsOf({ tasks: [aTask()] }));
     expect(await phone.push(ops)).toEqual({ refused: [], winners: [], serverTime: world.stamp() });
     const { changes } = await (await world.device(phone.email)).pull();
-    expect(changes).toEqual(ops.map(({ kind, record }) => ({ kind, record: { ...record, userId: phone.userId } })));
+    expect(changes).toEqual(
+      ops.map(({ kind, record }) => ({ kind, record: { ...record, userId: phone.userId } })),
+    );
   });
 
   it("fills in a task's optional fields and drops unknown ones", async () => {
@@ -25,14 +27,18 @@ export function describePushing(world: World): void {
     expect(await phone.tasks()).toEqual([{ ...task, userId: phone.userId }]);
   });
 
-  it.each(["a\0b", "half \ud83d", "🌿 ü 漢", "'); drop table records; --", '{"a\\"},NULL', "<b>\u2028x"])(
-    "keeps the text %j as it is",
-    async (text) => {
-      const phone = await world.device();
-      await phone.push([taskOp(aTask(), { title: text, notes: text })]);
-      expect(await phone.tasks()).toMatchObject([{ title: text, notes: text }]);
-    },
-  );
+  it.each([
+    "a\0b",
+    "half \ud83d",
+    "🌿 ü 漢",
+    "'); drop table records; --",
+    '{"a\\"},NULL',
+    "<b>\u2028x",
+  ])("keeps the text %j as it is", async (text) => {
+    const phone = await world.device();
+    await phone.push([taskOp(aTask(), { title: text, notes: text })]);
+    expect(await phone.tasks()).toMatchObject([{ title: text, notes: text }]);
+  });
 
   it("changes nothing when a push is repeated", async () => {
     const phone = await world.device();
@@ -91,10 +97,14 @@ export function describePushing(world: World): void {
     const phone = await world.device();
     const task = aTask();
     await phone.push([taskOp(task)]);
-    await world.services.store.records.update(phone.userId, [`task:${task.id}`], ({ ledger, rows }) => ({
-      ledger: { ...ledger, ...totals },
-      rows,
-    }));
+    await world.services.store.records.update(
+      phone.userId,
+      [`task:${task.id}`],
+      ({ ledger, rows }) => ({
+        ledger: { ...ledger, ...totals },
+        rows,
+      }),
+    );
     const { refused } = await phone.push([taskOp(aTask()), taskOp(task, { deleted: true })]);
     expect(refused).toMatchObject([{ index: 0, code: "account_full", reason }]);
     expect(await phone.tasks()).toMatchObject([{ id: task.id, deleted: true }]);

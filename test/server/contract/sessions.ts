@@ -8,7 +8,8 @@ import { endpointOp, taskOp } from "../ops";
 import { newEmail, type Device, type World } from "../world";
 
 export async function devicesOf(client: Client): Promise<SignedInDevice[]> {
-  return (await succeeded(client.call<{ devices: SignedInDevice[] }>("GET /account/devices"))).devices;
+  return (await succeeded(client.call<{ devices: SignedInDevice[] }>("GET /account/devices")))
+    .devices;
 }
 
 export function describeSessions(world: World): void {
@@ -50,7 +51,10 @@ export function describeSessions(world: World): void {
     await tablet.push([endpointOp("of the tablet"), phoneEndpoint]);
 
     await end(phone, tablet);
-    expect(await phone.call("GET /sync")).toMatchObject({ status: 401, body: { code: "signed_out" } });
+    expect(await phone.call("GET /sync")).toMatchObject({
+      status: 401,
+      body: { code: "signed_out" },
+    });
     expect((await tablet.pull()).changes).toMatchObject([
       { record: { pushToken: "of the tablet", deleted: false } },
       { record: { id: phoneEndpoint.record.id, pushToken: "", deleted: true } },

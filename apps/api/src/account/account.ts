@@ -20,7 +20,11 @@ export async function readAccount(services: Services, session: Session): Promise
 
 export async function deleteAccount(services: Services, session: Session): Promise<void> {
   const account = await accountOf(services, session);
-  await lift(services, [...codesToAddress(account.email), wrongPasswordsForAddress(account.email), feedReads(account.id)]);
+  await lift(services, [
+    ...codesToAddress(account.email),
+    wrongPasswordsForAddress(account.email),
+    feedReads(account.id),
+  ]);
   await services.store.accounts.erase(account);
   services.store.signals.publish({ userId: account.id, changedAt: null });
 }

@@ -21,7 +21,11 @@ export async function listDevices(services: Services, asking: Session): Promise<
     .toSorted((one, other) => Number(other.current) - Number(one.current));
 }
 
-export async function signOutDevice(services: Services, asking: Session, id: string): Promise<void> {
+export async function signOutDevice(
+  services: Services,
+  asking: Session,
+  id: string,
+): Promise<void> {
   const sessions = await services.store.sessions.ofUser(asking.userId);
   const session = sessions.find((candidate) => candidate.id === id);
   if (!session) throw new ApiError("not_found", "That device is already signed out.");

@@ -16,14 +16,19 @@ const MAX_DAYS_AHEAD = 28;
 async function recordsBehindPlan(store: RecordStore, userId: string): Promise<Records> {
   const singles = await store.read(userId, ["settings", "plan"]);
   const { plan, ...rest } = withChanges(emptyRecords("UTC"), singles.map(changeIn));
-  const blocks = plan.blocks.filter(({ date }) => daysBetween(plan.updatedAt, date) <= MAX_DAYS_AHEAD);
+  const blocks = plan.blocks.filter(
+    ({ date }) => daysBetween(plan.updatedAt, date) <= MAX_DAYS_AHEAD,
+  );
 
   const series = await store.ofKind(userId, "series");
   // A repeat's coming instances follow from its earlier ones, which the plan does not name.
   const tasks =
     series.length > 0
       ? await store.ofKind(userId, "task")
-      : await store.read(userId, blocks.map(({ taskId }) => `task:${taskId}` as const));
+      : await store.read(
+          userId,
+          blocks.map(({ taskId }) => `task:${taskId}` as const),
+        );
   return withChanges({ ...rest, plan: { ...plan, blocks } }, [...series, ...tasks].map(changeIn));
 }
 

@@ -4,8 +4,12 @@ import type { App } from "./route";
 export function acceptJson(app: App): void {
   const parseJson = app.getDefaultJsonParser("remove", "remove");
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, text, done) => {
-    if (text === "") done(null, undefined);
-    else void parseJson(request, text, done);
-  });
+  app.addContentTypeParser<string>(
+    "application/json",
+    { parseAs: "string" },
+    (request, text, done) => {
+      if (text === "") done(null, undefined);
+      else void parseJson(request, text, done);
+    },
+  );
 }

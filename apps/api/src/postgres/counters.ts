@@ -5,7 +5,11 @@ import type { Allowance, CounterStore } from "../store";
 import type { Database } from "./database";
 import { counters } from "./schema";
 
-async function take(db: NodePgDatabase, { key, max, windowMs }: Allowance, now: number): Promise<number> {
+async function take(
+  db: NodePgDatabase,
+  { key, max, windowMs }: Allowance,
+  now: number,
+): Promise<number> {
   const startsAnew = or(lte(counters.expiresAt, now), eq(counters.count, 0));
   const { rowCount } = await db
     .insert(counters)

@@ -1,7 +1,16 @@
 import type { RecordKey } from "@hourfern/core/records";
 import { toInstant } from "@hourfern/core/time";
 import { isNotNull } from "drizzle-orm";
-import { bigint, customType, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import {
+  bigint,
+  customType,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 /** A timestamp that the code sees as epoch milliseconds. */
 const instant = customType<{ data: number; driverData: string }>({
@@ -24,7 +33,9 @@ export const sessions = pgTable(
   "sessions",
   {
     id: uuid("id").primaryKey(),
-    userId: uuid("user_id").notNull().references(() => accounts.id, { onDelete: "cascade" }),
+    userId: uuid("user_id")
+      .notNull()
+      .references(() => accounts.id, { onDelete: "cascade" }),
     tokenHash: text("token_hash").notNull().unique(),
     deviceName: text("device_name").notNull(),
     method: text("method", { enum: ["code", "password"] }).notNull(),
@@ -37,7 +48,9 @@ export const sessions = pgTable(
 export const records = pgTable(
   "records",
   {
-    userId: uuid("user_id").notNull().references(() => accounts.id, { onDelete: "cascade" }),
+    userId: uuid("user_id")
+      .notNull()
+      .references(() => accounts.id, { onDelete: "cascade" }),
     key: text("key").$type<RecordKey>().notNull(),
     // Text, since jsonb refuses a NUL character or half an emoji in a task's title.
     json: text("json").notNull(),

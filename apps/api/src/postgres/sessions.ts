@@ -26,7 +26,9 @@ export function postgresSessions(database: Database): SessionStore {
     unusedSince: (time) =>
       database.run((db) => db.select().from(sessions).where(lte(sessions.lastUsedAt, time))),
     async touch(id, now) {
-      await database.run((db) => db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, id)));
+      await database.run((db) =>
+        db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, id)),
+      );
     },
     async remove(id) {
       await database.run((db) => db.delete(sessions).where(eq(sessions.id, id)));

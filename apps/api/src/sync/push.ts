@@ -33,7 +33,11 @@ function readOp(op: unknown, userId: string): Change | Refusal {
   }
 }
 
-export async function push(services: Services, session: Session, ops: unknown[]): Promise<PushAnswer> {
+export async function push(
+  services: Services,
+  session: Session,
+  ops: unknown[],
+): Promise<PushAnswer> {
   const readings = ops.map((op) => readOp(op, session.userId));
   const changes = readings.filter((reading) => "record" in reading);
   const { winners, refusals } = await saveChanges(services, session, changes);

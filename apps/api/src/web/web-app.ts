@@ -19,7 +19,9 @@ function setCaching(reply: FastifyReply, file: string): void {
 function asksForScreen({ method, url, headers }: FastifyRequest): boolean {
   const path = url.replace(/\?.*/, "");
   const takesHtml = /text\/html|\*\/\*/.test(headers.accept ?? "*/*") && !headers.authorization;
-  return ["GET", "HEAD"].includes(method) && takesHtml && !NOT_A_SCREEN.test(path) && !extname(path);
+  return (
+    ["GET", "HEAD"].includes(method) && takesHtml && !NOT_A_SCREEN.test(path) && !extname(path)
+  );
 }
 
 /** Serves the built web app from `root`, if there is one, and answers all unknown addresses. */

@@ -1,9 +1,8 @@
-import { Easing, FadeIn, FadeOut, LinearTransition } from "react-native-reanimated";
+import { Easing, FadeIn, LinearTransition } from "react-native-reanimated";
 
 import { motionMs } from "@/theme";
 
 // Reanimated skips all of these by itself when the device asks for reduced motion.
 export const ENTER = FadeIn.duration(motionMs.enter);
-export const EXIT = FadeOut.duration(motionMs.exit);
 export const GLIDE = LinearTransition.duration(motionMs.enter);
 export const SETTLE = { duration: motionMs.enter, easing: Easing.out(Easing.cubic) };

@@ -13,8 +13,8 @@ import { aTask, recordsOf, windowsOn } from "@test/support/builders";
 import { openDevice, type Device } from "@test/support/device";
 import fc from "fast-check";
 
-const exportOf = ({ state, doubles }: Device) =>
-  JSON.stringify(toBackup(state().records, doubles.clock.now()));
+const serializeBackup = ({ state, services }: Device) =>
+  JSON.stringify(toBackup(state().records, services.clock.now()));
 
 function restore({ engine }: Device, text: string): void {
   engine.transact((data, moment) => restorePatch(data, readBackup(text), moment), "edit");
@@ -65,8 +65,8 @@ test("export and then restore gives the same data", async () => {
           await used.engine.refresh();
         }
         const empty = await openDevice({ services: { clock: used.doubles.clock } });
-        restore(empty, exportOf(used));
-        expect(contentOf(exportOf(empty))).toEqual(contentOf(exportOf(used)));
+        restore(empty, serializeBackup(used));
+        expect(contentOf(serializeBackup(empty))).toEqual(contentOf(serializeBackup(used)));
       },
     ),
     { seed: 4, numRuns: 30 },
@@ -77,7 +77,7 @@ test("a task deleted since comes back once, under a new id, with its history and
   const first = aTask({ title: "Write", durationMin: 480, splittable: true });
   const device = await deviceWith(first, aTask({ title: "Send", afterTaskIds: [first.id] }));
   device.engine.edit(finishBlock(device.state().records.plan.blocks[0]?.id ?? ""));
-  const saved = exportOf(device);
+  const saved = serializeBackup(device);
   device.engine.edit(deleteTask(first.id));
 
   restore(device, saved);
@@ -96,7 +96,7 @@ test("a task deleted since comes back once, under a new id, with its history and
 test("a task finished since is open again, and one added since stays", async () => {
   const task = aTask();
   const device = await deviceWith(task);
-  const saved = exportOf(device);
+  const saved = serializeBackup(device);
   device.engine.edit(finishTask(task.id));
   device.engine.edit(addTasks([{ ...EMPTY_TASK_DRAFT, title: "Newer" }]));
   expect(previewRestore(device.state().records, readBackup(saved))).toEqual({

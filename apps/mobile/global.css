@@ -8,6 +8,17 @@ html {
   background-color: rgb(var(--page));
   scrollbar-color: rgb(var(--outline) / 0.5) transparent;
   -webkit-font-smoothing: antialiased;
+  -webkit-tap-highlight-color: transparent;
+  -webkit-text-size-adjust: 100%;
+}
+
+body,
+dialog,
+input {
+  box-sizing: border-box;
+  margin: 0;
+  border: 0 solid;
+  padding: 0;
 }
 
 html body :focus-visible {
@@ -24,7 +35,7 @@ html body :is(input, textarea):not(.border):focus-visible {
   box-shadow: 0 1px 0 rgb(var(--accent));
 }
 
-/* Tailwind's reset would paint placeholders a grey that is too faint to read. */
-html body ::placeholder {
-  color: rgb(var(--quiet));
+/* Unlike `display: none`, this keeps the layout, so lists keep their row sizes and offsets. */
+[data-scene="hidden"] {
+  content-visibility: hidden;
 }

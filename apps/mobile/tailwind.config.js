@@ -10,6 +10,24 @@ const channels = (hex) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16));
 const variablesOf = (palette) =>
   remap(palette, ([name, hex]) => [`--${kebab(name)}`, channels(hex).join(" ")]);
 
+/** These declare custom properties on most or all elements, which slows every style recalculation. */
+const CUSTOM_PROPERTY_PLUGINS = [
+  "backdropFilter",
+  "backgroundOpacity",
+  "borderOpacity",
+  "borderSpacing",
+  "boxShadow",
+  "contain",
+  "filter",
+  "fontVariantNumeric",
+  "gradientColorStops",
+  "ringWidth",
+  "scrollSnapType",
+  "textOpacity",
+  "touchAction",
+  "transform",
+];
+
 /** @type {import("tailwindcss").Config} */
 module.exports = {
   // Absolute, because the development entry builds from another folder.
@@ -18,8 +36,13 @@ module.exports = {
   // The variables below follow the system, so `dark:` is never used. With the default, "media",
   // nativewind throws when a development build starts in the browser.
   darkMode: "class",
-  // `font-bold` names a family here, and must not also thicken it.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // `font-bold` names a family here, and must not also thicken it.
+    fontWeight: false,
+    // React Native for Web resets its own elements, and global.css resets the others.
+    preflight: false,
+    ...Object.fromEntries(CUSTOM_PROPERTY_PLUGINS.map((name) => [name, false])),
+  },
   theme: {
     colors: {
       transparent: "transparent",

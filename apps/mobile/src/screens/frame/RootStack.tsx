@@ -5,6 +5,8 @@ import { useReducedMotion } from "react-native-reanimated";
 import { useLayout } from "@/lib/use-layout";
 import { useEngineState } from "@/state/runtime-context";
 
+import { OPAQUE_ROUTE_OPTIONS, StackScene } from "./StackScene";
+
 export function RootStack(): ReactNode {
   const onboarded = useEngineState((state) => state.records.settings.onboarded);
   const isPhone = useLayout() === "phone";
@@ -16,11 +18,16 @@ export function RootStack(): ReactNode {
   } as const;
 
   return (
-    <Stack screenOptions={{ headerShown: false, animation: isStill ? "fade" : "default" }}>
+    <Stack
+      screenLayout={({ route, children }) => (
+        <StackScene routeKey={route.key}>{children}</StackScene>
+      )}
+      screenOptions={{ headerShown: false, animation: isStill ? "fade" : "default" }}
+    >
       <Stack.Protected guard={onboarded}>
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="task/[id]" />
-        <Stack.Screen name="review" />
+        <Stack.Screen name="task/[id]" options={OPAQUE_ROUTE_OPTIONS} />
+        <Stack.Screen name="review" options={OPAQUE_ROUTE_OPTIONS} />
         <Stack.Screen name="editor" options={modal} />
         <Stack.Screen name="brain-dump" options={modal} />
       </Stack.Protected>

@@ -1,13 +1,13 @@
 import { useIsFocused } from "expo-router";
 import { useNavigationState } from "expo-router/react-navigation";
 import { useLayoutEffect, useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "@/lib/use-layout";
 import { RuntimeContext, useRuntime } from "@/state/runtime-context";
 
 import { pausableRuntime } from "./pausable-runtime";
+import { SceneContainer } from "./SceneContainer";
 
 export function TabScene({
   routeKey,
@@ -29,10 +29,9 @@ export function TabScene({
 
   return (
     <SafeAreaInsetsContext value={{ ...insets, ...takenByTabs }}>
-      {/* The browser only stacks the other tabs behind this one, where the keyboard would reach them. */}
-      <View className={`flex-1 ${isActive ? "" : "web:invisible"}`}>
+      <SceneContainer isHidden={!isActive}>
         <RuntimeContext value={runtime}>{children}</RuntimeContext>
-      </View>
+      </SceneContainer>
     </SafeAreaInsetsContext>
   );
 }

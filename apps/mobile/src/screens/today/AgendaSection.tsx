@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { AgendaRow } from "@/components/AgendaRow";
 import { SectionHeading } from "@/components/SectionHeading";
 
-import { Gliding } from "./Gliding";
+import { AnimatedRow } from "./AnimatedRow";
 
 interface AgendaSectionProps {
   title: string;
@@ -16,13 +16,13 @@ export function AgendaSection({ title, aside, entries }: AgendaSectionProps): Re
   if (entries.length === 0) return null;
   return (
     <>
-      <Gliding>
+      <AnimatedRow>
         <SectionHeading title={title} aside={aside} />
-      </Gliding>
+      </AnimatedRow>
       {entries.map((entry) => (
-        <Gliding key={entry.key}>
+        <AnimatedRow key={entry.key}>
           <AgendaRow entry={entry} />
-        </Gliding>
+        </AnimatedRow>
       ))}
     </>
   );

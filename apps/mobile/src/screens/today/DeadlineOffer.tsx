@@ -8,7 +8,7 @@ import { useSettled } from "@/lib/use-settled";
 import { useRuntime } from "@/state/runtime-context";
 import { useTaskActions } from "@/state/task-actions";
 
-import { Gliding } from "./Gliding";
+import { AnimatedRow } from "./AnimatedRow";
 
 export function DeadlineOffer({ records }: { records: Records }): ReactNode {
   const { engine } = useRuntime();
@@ -17,7 +17,7 @@ export function DeadlineOffer({ records }: { records: Records }): ReactNode {
   const count = useSettled(records, (settled) => savableDeadlines(settled, engine.context()));
   if (!count || records.settings.protectDeadlines) return null;
   return (
-    <Gliding>
+    <AnimatedRow>
       <Row
         icon="shield-checkmark-outline"
         tone="accent"
@@ -32,6 +32,6 @@ export function DeadlineOffer({ records }: { records: Records }): ReactNode {
         }
         className="rounded-lg border border-accent/20 bg-tint px-3"
       />
-    </Gliding>
+    </AnimatedRow>
   );
 }

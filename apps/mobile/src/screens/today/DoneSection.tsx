@@ -10,7 +10,7 @@ import { TaskCard } from "@/components/TaskCard";
 import { useFormat } from "@/lib/use-format";
 import { useTaskActions } from "@/state/task-actions";
 
-import { Gliding } from "./Gliding";
+import { AnimatedRow } from "./AnimatedRow";
 
 function DoneRow({ entry: { task, part, doneAt } }: { entry: DoneEntry }): ReactNode {
   const actions = useTaskActions();
@@ -39,20 +39,20 @@ export function DoneSection({ entries }: { entries: readonly DoneEntry[] }): Rea
   if (entries.length === 0) return null;
   return (
     <>
-      <Gliding>
+      <AnimatedRow>
         <SectionHeading
           title="Done"
           count={entries.length}
           expanded={expanded}
           onToggle={() => setExpanded(!expanded)}
         />
-      </Gliding>
+      </AnimatedRow>
       {expanded && (
         <ShortList items={entries} atFirst={10}>
           {(entry) => (
-            <Gliding key={entry.key}>
+            <AnimatedRow key={entry.key}>
               <DoneRow entry={entry} />
-            </Gliding>
+            </AnimatedRow>
           )}
         </ShortList>
       )}

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { useFormat } from "@/lib/use-format";
 
-import { Gliding } from "./Gliding";
+import { AnimatedRow } from "./AnimatedRow";
 
 /** Stands in for the plan once today has no block ahead. */
 export function NothingAhead({
@@ -18,25 +18,25 @@ export function NothingAhead({
   if (comesNext) {
     const when = format.dayTime(comesNext.start, { inSentence: true });
     return (
-      <Gliding>
+      <AnimatedRow>
         <EmptyState
           icon={allDone ? "checkmark-done" : "leaf-outline"}
           title={allDone ? "All done for the day" : "Nothing more today"}
           message={`Next is “${comesNext.task.title}”, ${when}.`}
           action={{ label: "See the days ahead", onPress: () => router.navigate("/upcoming") }}
         />
-      </Gliding>
+      </AnimatedRow>
     );
   }
   if (open.length > 0) return null;
   return (
-    <Gliding>
+    <AnimatedRow>
       <EmptyState
         icon={allDone ? "checkmark-done" : "sunny-outline"}
         title="Nothing planned — add a task"
         message="Say what needs doing, and Hourfern finds the time for it."
         action={{ label: "Add a task", onPress: () => router.push("/editor") }}
       />
-    </Gliding>
+    </AnimatedRow>
   );
 }

@@ -1,7 +1,6 @@
 import { todayAgenda } from "@hourfern/core/agenda";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { LayoutAnimationConfig } from "react-native-reanimated";
 
 import { AddButton } from "@/components/AddButton";
 import { IconButton } from "@/components/IconButton";
@@ -17,7 +16,7 @@ import { DayProgress } from "./DayProgress";
 import { DeadlineOffer } from "./DeadlineOffer";
 import { DoneSection } from "./DoneSection";
 import { EarlierSection } from "./EarlierSection";
-import { Gliding } from "./Gliding";
+import { AnimatedRow, AnimatedRowGroup } from "./AnimatedRow";
 import { NothingAhead } from "./NothingAhead";
 import { NowCard } from "./NowCard";
 import { PlanAnnouncement } from "./PlanAnnouncement";
@@ -45,11 +44,11 @@ export function TodayScreen(): ReactElement {
     >
       <OfflineBanner />
       <DayProgress agenda={agenda} />
-      <LayoutAnimationConfig skipEntering>
+      <AnimatedRowGroup>
         {current && (
-          <Gliding key={current.key}>
+          <AnimatedRow key={current.key}>
             <NowCard entry={current} now={view.now} />
-          </Gliding>
+          </AnimatedRow>
         )}
         <DeadlineOffer records={view.records} />
         <EarlierSection entries={agenda.earlier} />
@@ -58,7 +57,7 @@ export function TodayScreen(): ReactElement {
         <UnscheduledLink count={agenda.withoutRoom} />
         <DoneSection entries={agenda.done} />
         <WorkdayEnd work={agenda.work} />
-      </LayoutAnimationConfig>
+      </AnimatedRowGroup>
       <ReminderOffer />
       <PlanAnnouncement open={agenda.open} />
     </Screen>

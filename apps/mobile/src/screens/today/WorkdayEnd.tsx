@@ -6,14 +6,14 @@ import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { useTaskActions } from "@/state/task-actions";
 
-import { Gliding } from "./Gliding";
+import { AnimatedRow } from "./AnimatedRow";
 
 /** "Done for today", and the way back from it. */
 export function WorkdayEnd({ work }: Pick<TodayAgenda, "work">): ReactNode {
   const actions = useTaskActions();
   if (work === "none") return null;
   return (
-    <Gliding key={work}>
+    <AnimatedRow key={work}>
       {work === "ahead" ? (
         <Button
           variant="plain"
@@ -36,6 +36,6 @@ export function WorkdayEnd({ work }: Pick<TodayAgenda, "work">): ReactNode {
           />
         </Notice>
       )}
-    </Gliding>
+    </AnimatedRow>
   );
 }

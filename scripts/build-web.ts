@@ -46,7 +46,8 @@ async function writeCompressed(file: string): Promise<void> {
 
 execFileSync(process.execPath, [EXPO_CLI, "export", "--platform", "web"], {
   cwd: APP,
-  env: EXPO_ENV,
+  // Together these two enable Expo's tree shaking.
+  env: { ...EXPO_ENV, EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1", EXPO_UNSTABLE_TREE_SHAKING: "1" },
   stdio: ["ignore", "ignore", "inherit"],
 });
 await writeServiceWorker();

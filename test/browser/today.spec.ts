@@ -113,6 +113,7 @@ test("unticked blocks wait under Still open from earlier until Plan again", asyn
 
 test("midnight starts the new day while the app is open, and says so", async ({ page }) => {
   await openApp(page, { records });
+  await expect(blocks(page)).toHaveCount(4);
   await moveClock(page, "2027-01-12 00:00");
   await expect(page.getByText(/Tuesday,? 12 January/)).toBeVisible();
   await expect(blocks(page)).toHaveText([/Invoice.*09:00–10:00/, /Report.*10:00–12:00/, /Dentist/]);

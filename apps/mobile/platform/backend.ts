@@ -1,10 +1,10 @@
 import Constants from "expo-constants";
-import { modelName, osName } from "expo-device";
 import { fetch } from "expo/fetch";
 import { Platform } from "react-native";
 
 import type { BackendService } from "@/services/backend";
 
+import { getDeviceName } from "./device-name";
 import { createHttp } from "./http";
 
 const inBrowser = Platform.OS === "web";
@@ -17,6 +17,5 @@ function configuredAddress(): string | null {
 }
 
 export function createBackend(defaultAddress = configuredAddress()): BackendService {
-  const deviceName = inBrowser ? `Browser on ${osName || "a computer"}` : (modelName ?? "Phone");
-  return { ...createHttp(fetch), defaultAddress, deviceName };
+  return { ...createHttp(fetch), defaultAddress, deviceName: getDeviceName() };
 }

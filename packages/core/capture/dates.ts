@@ -1,5 +1,6 @@
-import { casual, GB, type Chrono, type ParsedResult, type Parser } from "chrono-node/en";
+import { casual, Chrono, GB, type ParsedResult, type Parser } from "chrono-node/en";
 
+import { mapInSteps, type Steps } from "../steps";
 import { dateAt, toWallTime, wallTimeAt, type IsoDate, type WallTime } from "../time";
 import type { CaptureContext } from "./context";
 import type { TextSpan } from "./phrases";
@@ -38,6 +39,17 @@ function withDottedDates(base: Chrono, dayFirst: boolean): Chrono {
 const DAY_FIRST = withDottedDates(GB, true);
 const MONTH_FIRST = withDottedDates(casual, false);
 
+function getChrono(dateOrder: CaptureContext["dateOrder"]): Chrono {
+  return dateOrder === "dmy" ? DAY_FIRST : MONTH_FIRST;
+}
+
+/** Runs each of chrono-node's parsers on `text`, one per step. */
+export function runDateParsers(text: string, { dateOrder }: CaptureContext): Steps<unknown> {
+  return mapInSteps(getChrono(dateOrder).parsers, (parser) =>
+    new Chrono({ parsers: [parser], refiners: [] }).parse(text),
+  );
+}
+
 /** Nobody means the small hours by "at 3". */
 const BARE_AFTERNOON_HOUR = /\bat [1-6](?![\d:.]| ?[ap]\.?m)/i;
 
@@ -56,7 +68,7 @@ export function dateMentions(
   text: string,
   { now, zone, dateOrder }: CaptureContext,
 ): DateMention[] {
-  const chrono = dateOrder === "dmy" ? DAY_FIRST : MONTH_FIRST;
+  const chrono = getChrono(dateOrder);
   // chrono-node ignores zone names, so it gets the zone's wall clock and gives wall clocks back.
   const parseAt = (time: WallTime): ParsedResult[] =>
     chrono.parse(text, new Date(`${dateAt(now, zone)}T${time}:00`), { forwardDate: true });

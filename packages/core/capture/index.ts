@@ -8,4 +8,4 @@ export { parseLine, type ParsedLine, type Phrase } from "./parse-line";
 export type { CapturedField } from "./phrases";
 export { readRepeat } from "./repeat";
 export { readSchedule } from "./schedule";
-export { warmUp } from "./warm-up";
+export { warmUpParser } from "./warm-up";

@@ -1,5 +1,6 @@
 import { mapInSteps, type Steps } from "../steps";
 import type { CaptureContext } from "./context";
+import { runDateParsers } from "./dates";
 import { parseLine } from "./parse-line";
 
 const SAMPLES = [
@@ -9,7 +10,8 @@ const SAMPLES = [
   "Rest 1h from 1 May to 15.6. 14:00",
 ];
 
-/** Engines compile a pattern when it is first used. This gets that done before a keystroke waits. */
-export function warmUp(context: CaptureContext): Steps<unknown> {
-  return mapInSteps(SAMPLES, (line) => parseLine(line, context));
+/** Compiles the regular expressions in short steps, so that no keystroke has to wait for it. */
+export function* warmUpParser(context: CaptureContext): Steps<void> {
+  for (const line of SAMPLES) yield* runDateParsers(line, context);
+  yield* mapInSteps(SAMPLES, (line) => parseLine(line, context));
 }

@@ -1,1 +1,3 @@
-export { BrainDumpScreen as default } from "@/screens/brain-dump/BrainDumpScreen";
+import { createLazyScreen } from "@/screens/lazy/create-lazy-screen";
+
+export default createLazyScreen("BrainDumpScreen");

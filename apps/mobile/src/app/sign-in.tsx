@@ -1,1 +1,3 @@
-export { SignInScreen as default } from "@/screens/sign-in/SignInScreen";
+import { createLazyScreen } from "@/screens/lazy/create-lazy-screen";
+
+export default createLazyScreen("SignInScreen");

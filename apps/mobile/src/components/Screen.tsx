@@ -8,6 +8,7 @@ import { usePageTitle } from "@/lib/use-page-title";
 import { sizes } from "@/theme";
 
 import { AboveKeyboard } from "./AboveKeyboard";
+import { DeferredMount } from "./DeferredMount";
 import { IconButton } from "./IconButton";
 import { ScreenHeader } from "./ScreenHeader";
 import { ScrollBody } from "./ScrollBody";
@@ -63,16 +64,18 @@ export function Screen({
             actions={actions}
           />
         </View>
-        {scroll ? (
-          <ScrollBody contentContainerClassName="grow">
-            <View className={`grow gap-3 pt-1 ${column}`} style={LIST_PADDING}>
-              {children}
-            </View>
-          </ScrollBody>
-        ) : (
-          <View className={`flex-1 ${column}`}>{children}</View>
-        )}
-        {footer ? <View className={`gap-2 p-[16px] ${column}`}>{footer}</View> : null}
+        <DeferredMount>
+          {scroll ? (
+            <ScrollBody contentContainerClassName="grow">
+              <View className={`grow gap-3 pt-1 ${column}`} style={LIST_PADDING}>
+                {children}
+              </View>
+            </ScrollBody>
+          ) : (
+            <View className={`flex-1 ${column}`}>{children}</View>
+          )}
+          {footer ? <View className={`gap-2 p-[16px] ${column}`}>{footer}</View> : null}
+        </DeferredMount>
         {floating}
       </AboveKeyboard>
     </View>

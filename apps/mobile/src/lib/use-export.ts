@@ -3,7 +3,9 @@ import type { Records } from "@hourfern/core/records";
 
 import { useRuntime } from "@/state/runtime-context";
 
-import { showToast } from "./overlays";
+import { loadParsers } from "./load-parsers";
+import { hideToast, showToast } from "./overlays";
+import { waitForPaint } from "./wait-for-paint";
 
 interface ExportKind {
   stem: string;
@@ -23,13 +25,13 @@ const EXPORTS = {
     stem: "hourfern-tasks",
     extension: "csv",
     mimeType: "text/csv",
-    write: async (records) => (await import("@hourfern/core/task-csv")).tasksToCsv(records),
+    write: async (records) => (await loadParsers()).tasksToCsv(records),
   },
   plan: {
     stem: "hourfern-plan",
     extension: "ics",
     mimeType: "text/calendar",
-    write: async (records) => (await import("@hourfern/core/plan-calendar")).planToIcs(records),
+    write: async (records) => (await loadParsers()).planToIcs(records),
   },
 } satisfies Record<string, ExportKind>;
 
@@ -41,8 +43,11 @@ export function useExport(): (name: ExportName) => Promise<boolean> {
   return async (name) => {
     const { stem, extension, mimeType, write } = EXPORTS[name];
     const { records, outlook } = engine.store.getState();
+    showToast({ message: "Preparing your export…" });
+    await waitForPaint();
     try {
       const text = await write(records, services.clock.now());
+      hideToast();
       await services.files.share({ name: `${stem}-${outlook.today}.${extension}`, mimeType, text });
       return true;
     } catch {

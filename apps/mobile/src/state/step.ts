@@ -33,7 +33,8 @@ export function createStep(make: PatchMaker, cause: ReplanCause | null, newId: (
     const result = replan(changed.records, { ...moment, clockOffsetMs });
     const replanned = replanPatch(changed, result, cause);
     return {
-      data: applyPatch(changed, replanned),
+      // `result.records` already contains the changes, which saves a copy of the task map.
+      data: { ...applyPatch(changed, { outbox: replanned.outbox }), records: result.records },
       patches: [patch, replanned],
       outlook: result.outlook,
     };

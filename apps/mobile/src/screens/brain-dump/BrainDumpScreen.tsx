@@ -8,6 +8,7 @@ import { ModalScreen } from "@/components/ModalScreen";
 import { TextField } from "@/components/TextField";
 import { captureContext } from "@/lib/capture-context";
 import { countOf } from "@/lib/labels";
+import { loadParsers } from "@/lib/load-parsers";
 import { goBack } from "@/lib/navigation";
 import { showToast } from "@/lib/overlays";
 import { useDiscardGuard } from "@/lib/use-discard-guard";
@@ -21,7 +22,7 @@ const EXAMPLE =
   "Draft invoice 45 min by Fri !high\nBook the dentist 10m #private\nWater the plants every Sunday";
 
 async function readLines(text: string, context: CaptureContext): Promise<ChosenLine[]> {
-  const items = (await import("@hourfern/core/capture")).readList(text, context);
+  const items = (await loadParsers()).readList(text, context);
   if (items.length === 0) throw new InputError("The list is empty. Enter at least one task.");
   return items.map((item) => ({ ...item, chosen: item.doubt === null && item.error === null }));
 }

@@ -18,8 +18,8 @@ interface Props {
 
 export function PlanPreview({ taskId, fields: { title, notes, ...planning } }: Props): ReactNode {
   const format = useFormat();
-  const records = useEngineState((state) => state.records);
-  const context = useEditContext();
+  const records = useDeferredValue(useEngineState((state) => state.records));
+  const context = useDeferredValue(useEditContext());
 
   // Words don't move a task, so typing them sets off no trial replan. Other changes paint first.
   const [settled, setSettled] = useState(planning);

@@ -4,6 +4,7 @@ import { useRef, type ReactNode } from "react";
 import { View, type TextInput } from "react-native";
 
 import { Button } from "@/components/Button";
+import { DeferredMount } from "@/components/DeferredMount";
 import { DeleteTaskButton } from "@/components/DeleteTaskButton";
 import { ModalScreen } from "@/components/ModalScreen";
 import { ScopeSheet } from "@/components/ScopeSheet";
@@ -77,14 +78,16 @@ export function TaskEditor({ task, initial, opensOn }: Props): ReactNode {
         onSubmit={saving.save}
         onList={addMany}
       />
-      <WeightFields
-        key={saving.added?.count}
-        form={form}
-        opensDuration={opensOn === "duration"}
-        onSubmit={saving.save}
-      />
-      <PlanningRows task={task} form={form} opensDeadline={opensOn === "deadline"} />
-      {task && <DeleteTaskButton task={task} onDeleted={() => leave(closeWithDetails)} />}
+      <DeferredMount>
+        <WeightFields
+          key={saving.added?.count}
+          form={form}
+          opensDuration={opensOn === "duration"}
+          onSubmit={saving.save}
+        />
+        <PlanningRows task={task} form={form} opensDeadline={opensOn === "deadline"} />
+        {task && <DeleteTaskButton task={task} onDeleted={() => leave(closeWithDetails)} />}
+      </DeferredMount>
       {saving.scopeQuestion && (
         <ScopeSheet
           title="Change a repeating task"

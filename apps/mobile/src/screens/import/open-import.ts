@@ -2,6 +2,7 @@ import type * as Imports from "@hourfern/core/imports";
 import { stage } from "@hourfern/core/steps";
 import type { TextFile } from "@hourfern/core/text";
 
+import { loadParsers } from "@/lib/load-parsers";
 import { runInSlices } from "@/lib/run-in-slices";
 import type { Edited, Engine } from "@/state/engine";
 
@@ -24,8 +25,7 @@ export async function openImport(
   { name, text }: TextFile,
   onProgress: OnProgress,
 ): Promise<PendingImport> {
-  const { importTasks, previewImport, readTaskFile, usualDefaults } =
-    await import("@hourfern/core/imports");
+  const { importTasks, previewImport, readTaskFile, usualDefaults } = await loadParsers();
   const file = await runInSlices(stage(0, 0.2, readTaskFile(text)), onProgress);
   const preview: PendingImport["preview"] = (choices, report) => {
     const steps = previewImport(file, choices, engine.store.getState().records, engine.context());

@@ -13,7 +13,7 @@ import { WeekFigures } from "./WeekFigures";
 import { WeeksAhead } from "./WeeksAhead";
 import { WeekStepper } from "./WeekStepper";
 
-export function ReviewScreen(): ReactElement {
+function ReviewContent(): ReactElement {
   const view = usePlanView();
   const [weeksBack, setWeeksBack] = useState(0);
   const week = reviewWeek(
@@ -22,7 +22,7 @@ export function ReviewScreen(): ReactElement {
     view.now,
   );
   return (
-    <Screen title="Week in review" back="/">
+    <>
       <WeekStepper week={week} weeksBack={weeksBack} onChange={setWeeksBack} />
       <WeekFigures week={week} />
       <HoursChart week={week} />
@@ -30,6 +30,14 @@ export function ReviewScreen(): ReactElement {
       <MissedDeadlines tasks={week.deadlines.missed} />
       <WeeksAhead loads={loadAhead(view)} />
       <SlippingTasks slipping={slippingTasks(view.records)} />
+    </>
+  );
+}
+
+export function ReviewScreen(): ReactElement {
+  return (
+    <Screen title="Week in review" back="/">
+      <ReviewContent />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { changeSettings } from "@hourfern/core/records";
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { Platform } from "react-native";
 
 import { Row } from "@/components/Row";
@@ -8,6 +8,7 @@ import { RowGroup } from "@/components/RowGroup";
 import { Screen } from "@/components/Screen";
 import { TimeZoneRow } from "@/components/TimeZoneRow";
 import { ShortcutSheet } from "@/screens/frame/ShortcutSheet";
+import { loadLazyScreens } from "@/screens/lazy/create-lazy-screen";
 import { chooseZone } from "@/state/choose-zone";
 import { useEngineState, useRuntime } from "@/state/runtime-context";
 
@@ -19,6 +20,8 @@ export function SettingsScreen(): ReactNode {
   const runtime = useRuntime();
   const zone = useEngineState((state) => state.records.settings.timeZone);
   const [showsShortcuts, setShowsShortcuts] = useState(false);
+  // A prefetch only. The screen that needs the chunk reports a failure.
+  useEffect(() => void loadLazyScreens().catch(() => undefined), []);
 
   return (
     <Screen title="Settings">

@@ -13,7 +13,7 @@ import { useEngineState } from "@/state/runtime-context";
 import { FILTERS } from "./filters";
 import { TaskList } from "./TaskList";
 
-export function TasksScreen(): ReactNode {
+function SearchableTaskList(): ReactNode {
   const [filter, setFilter] = useState<TaskFilter>("all");
   const [query, setQuery] = useState("");
   const hasArchived = useEngineState(({ records }) => hasArchivedTasks(records));
@@ -29,6 +29,30 @@ export function TasksScreen(): ReactNode {
     router.setParams({ search: undefined });
   }, [search]);
 
+  return (
+    <>
+      <View className="gap-1 px-[16px] pb-1">
+        <SearchField ref={searchRef} label="Search tasks" value={query} onChangeText={setQuery} />
+        <ChoiceChips
+          hideLabel
+          label="Show"
+          fill={false}
+          options={filters}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
+      <TaskList
+        filter={useDeferredValue(filter)}
+        query={useDeferredValue(query)}
+        onFilter={setFilter}
+        onClearSearch={() => setQuery("")}
+      />
+    </>
+  );
+}
+
+export function TasksScreen(): ReactNode {
   return (
     <Screen
       title="Tasks"
@@ -49,23 +73,7 @@ export function TasksScreen(): ReactNode {
         </View>
       }
     >
-      <View className="gap-1 px-[16px] pb-1">
-        <SearchField ref={searchRef} label="Search tasks" value={query} onChangeText={setQuery} />
-        <ChoiceChips
-          hideLabel
-          label="Show"
-          fill={false}
-          options={filters}
-          value={filter}
-          onChange={setFilter}
-        />
-      </View>
-      <TaskList
-        filter={useDeferredValue(filter)}
-        query={useDeferredValue(query)}
-        onFilter={setFilter}
-        onClearSearch={() => setQuery("")}
-      />
+      <SearchableTaskList />
     </Screen>
   );
 }

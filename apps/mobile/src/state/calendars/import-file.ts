@@ -1,5 +1,6 @@
 import type { TextFile } from "@hourfern/core/text";
 
+import { loadParsers } from "@/lib/load-parsers";
 import { runInSlices } from "@/lib/run-in-slices";
 
 import type { Engine } from "../engine";
@@ -18,7 +19,7 @@ export async function importCalendarFile(
   replacing: string | undefined,
   onProgress: (share: number) => void,
 ): Promise<ImportedCalendar> {
-  const { earlierCopy, importCalendar, readCalendar } = await import("@hourfern/core/ical");
+  const { earlierCopy, importCalendar, readCalendar } = await loadParsers();
   const { timeZone } = engine.store.getState().records.settings;
   const reading = await runInSlices(readCalendar(file, timeZone, engine.context().now), onProgress);
   const replaced = Boolean(replacing ?? earlierCopy(engine.store.getState().records, reading));

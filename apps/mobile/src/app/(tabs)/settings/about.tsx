@@ -1,1 +1,3 @@
-export { AboutScreen as default } from "@/screens/about/AboutScreen";
+import { createLazyScreen } from "@/screens/lazy/create-lazy-screen";
+
+export default createLazyScreen("AboutScreen");

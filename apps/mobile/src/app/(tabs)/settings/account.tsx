@@ -1,1 +1,3 @@
-export { AccountScreen as default } from "@/screens/account/AccountScreen";
+import { createLazyScreen } from "@/screens/lazy/create-lazy-screen";
+
+export default createLazyScreen("AccountScreen");

@@ -1,1 +1,3 @@
-export { CalendarsScreen as default } from "@/screens/calendars/CalendarsScreen";
+import { createLazyScreen } from "@/screens/lazy/create-lazy-screen";
+
+export default createLazyScreen("CalendarsScreen");

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from "@/screens/import/ImportScreen";
+import { createLazyScreen } from "@/screens/lazy/create-lazy-screen";
+
+export default createLazyScreen("ImportScreen");

@@ -1,1 +1,3 @@
-export { PlanningScreen as default } from "@/screens/planning/PlanningScreen";
+import { createLazyScreen } from "@/screens/lazy/create-lazy-screen";
+
+export default createLazyScreen("PlanningScreen");

@@ -1,1 +1,3 @@
-export { TimeWindowsScreen as default } from "@/screens/time-windows/TimeWindowsScreen";
+import { createLazyScreen } from "@/screens/lazy/create-lazy-screen";
+
+export default createLazyScreen("TimeWindowsScreen");

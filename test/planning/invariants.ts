@@ -13,6 +13,7 @@ import { live, type Moment, type PlanBlock, type Records, type Task } from "@hou
 import { dateAt, MINUTE_MS, toInstant } from "@hourfern/core/time";
 
 import { CELL_MS, cellsOf } from "./reference";
+import { getLastDateWithHours } from "../support/planning";
 
 /** A replan, with the records and the moment that it was given. */
 export interface Outcome extends Replanned {
@@ -67,8 +68,8 @@ export const INVARIANTS: Record<string, (outcome: Outcome) => unknown[]> = {
     }),
 
   "every open minute is planned or listed": (outcome) =>
-    openTasks(outcome).filter(({ id, durationMin, occurrenceDate }) => {
-      const isDue = (occurrenceDate ?? "") <= (outcome.outlook.days.at(-1)?.date ?? "");
+    openTasks(outcome).filter(({ id, durationMin, occurrenceDate, context }) => {
+      const isDue = (occurrenceDate ?? "") <= getLastDateWithHours(outcome.outlook, context);
       const blocks = [...blocksOf(outcome, id), ...doneBlocksOf(outcome.records, id)];
       return isDue && minutesIn(blocks) + listedMin(outcome, id) !== durationMin;
     }),

@@ -6,6 +6,7 @@ import { everyRecord, keyOf, live, UNSTAMPED, type Records } from "@hourfern/cor
 import { shareable } from "@hourfern/core/sync";
 
 import type { Client } from "../sync/client";
+import { getLastDateWithHours } from "../support/planning";
 
 function synced(records: Records): object {
   const entered = everyRecord(records).filter(
@@ -27,9 +28,9 @@ export function expectConverged(clients: readonly Client[], stored: Records): vo
     const shown = new Set(
       [...records.plan.blocks, ...outlook.unscheduled].map(({ taskId }) => taskId),
     );
-    const lastDay = outlook.days.at(-1)?.date ?? "";
     const due = live(records.task).filter(
-      (task) => isOpen(task) && (task.notBefore ?? "") < lastDay,
+      (task) =>
+        isOpen(task) && (task.notBefore ?? "") < getLastDateWithHours(outlook, task.context),
     );
     assert.deepEqual(
       due.filter(({ id }) => !shown.has(id)),

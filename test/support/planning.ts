@@ -24,6 +24,12 @@ export function jan(day: number, time: string): string {
   return `2027-01-${String(day).padStart(2, "0")} ${time}`;
 }
 
+/** The horizon's last date with hours of `context`, or its last date if it has no such hours. */
+export function getLastDateWithHours({ days }: Outlook, context: Task["context"]): string {
+  const day = days.findLast(({ hours }) => hours.some((span) => span.context === context));
+  return (day ?? days.at(-1))?.date ?? "";
+}
+
 export function blockedDate(date: string): Change {
   const record = { ...UNSTAMPED, id: newId(), deleted: false, date, label: "Away" };
   return { kind: "blockedDate", record: { ...record, reason: "manual" } };

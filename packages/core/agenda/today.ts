@@ -51,16 +51,15 @@ function withGaps(
   });
 }
 
-function workLeft(
+function getWorkStatus(
   { records, now }: PlanView,
   day: DayAgenda,
   open: readonly BlockEntry[],
 ): TodayAgenda["work"] {
-  if (records.settings.workDoneOn === day.date) {
-    return day.hours.some(({ context, end }) => context === "work" && end > now)
-      ? "closed"
-      : "none";
-  }
+  const { workPausedUntil } = records.settings;
+  const pause = { start: now, end: workPausedUntil === null ? now : Date.parse(workPausedUntil) };
+  const workHours = day.hours.filter(({ context }) => context === "work");
+  if (pause.end > now) return clip(workHours, pause).length > 0 ? "closed" : "none";
   return open.some(({ task, end }) => task.context === "work" && end > now) ? "ahead" : "none";
 }
 
@@ -88,7 +87,7 @@ export function todayAgenda(view: PlanView): TodayAgenda {
     next: withGaps(rest, day.free, records.settings.breakMin),
     done: doneSince(records, day.start),
     open,
-    work: workLeft(view, day, open),
+    work: getWorkStatus(view, day, open),
     withoutRoom: countWithoutRoom(view),
     comesNext: first ? null : (plannedEntries(records).find((entry) => entry.end > now) ?? null),
   };

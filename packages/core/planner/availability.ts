@@ -34,13 +34,14 @@ function workAllowance(records: Records, { today, days }: Horizon): number[] | n
 }
 
 export function availabilityOf(records: Records, moment: Moment): Availability {
-  const { appointmentMarginMin, breakMin, workDoneOn } = records.settings;
+  const { appointmentMarginMin, breakMin, workPausedUntil } = records.settings;
   const horizon = horizonOf(records, moment);
   const windows = horizon.days.flatMap((day) => day.hours);
   const marginMs = appointmentMarginMin * MINUTE_MS;
   const busy = busyTimes(records, horizon.start - marginMs, horizon.end + marginMs);
   const booked = busy.map((span) => inWholeMinutes(padded(span, marginMs)));
-  const closed = workDoneOn === horizon.today.date ? [horizon.today] : [];
+  const pauseEnd = workPausedUntil === null ? 0 : Date.parse(workPausedUntil);
+  const closed = pauseEnd > moment.now ? [{ start: horizon.start, end: pauseEnd }] : [];
 
   const hours = perContext((context) => joined(windows.filter((span) => span.context === context)));
   const unbooked = perContext((context) => without(hours[context], booked));

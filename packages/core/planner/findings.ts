@@ -1,5 +1,6 @@
 import type { Change, Records, Task } from "../records";
 import { MINUTE_MS } from "../time";
+import type { Availability } from "./availability";
 import { missedDatesByTask } from "./history";
 import type { Layout } from "./layout";
 import type { Outlook, Unscheduled } from "./outlook";
@@ -10,15 +11,25 @@ import { nextUrgencyAt } from "./score";
 import { longestMs } from "./spans";
 import { isOpen } from "./transitions";
 
-function unscheduledIn(layout: Layout, queue: readonly Job[]): Unscheduled[] {
-  const { hours, horizon } = layout.availability;
+/** Whether `task` is a repeat instance dated after the last hours of its context in the horizon. */
+function isInstanceBeyondHorizon(
+  { occurrenceDate, context }: Task,
+  { horizon, hours }: Availability,
+): boolean {
+  if (occurrenceDate === null || occurrenceDate <= horizon.today.date) return false;
+  const day = horizon.days.find(({ date }) => date === occurrenceDate);
+  return !day || day.start >= (hours[context].at(-1)?.end ?? horizon.end);
+}
+
+function listUnscheduled(layout: Layout, queue: readonly Job[]): Unscheduled[] {
+  const { hours } = layout.availability;
   const longest = { work: longestMs(hours.work), private: longestMs(hours.private) };
   const unscheduled: Unscheduled[] = [];
   for (const job of queue) {
     const restMs = layout.restMs(job);
-    const { id, context, splittable, occurrenceDate } = job.task;
-    // A repeat's next instance may lie beyond the horizon. It is not due yet, so it lacks nothing.
-    if (restMs === 0 || (occurrenceDate !== null && occurrenceDate > horizon.lastDate)) continue;
+    const { id, context, splittable } = job.task;
+    if (restMs === 0) continue;
+    if (isInstanceBeyondHorizon(job.task, layout.availability) && !layout.isAtRisk(job)) continue;
     const hasWindow = leastRoomMs(job.workMs, splittable) <= longest[context];
     unscheduled.push({
       taskId: id,
@@ -48,7 +59,7 @@ export function outlookOf(layout: Layout, queue: readonly Job[]): Outlook {
     today: horizon.today.date,
     days: horizon.days,
     busy,
-    unscheduled: unscheduledIn(layout, queue),
+    unscheduled: listUnscheduled(layout, queue),
     expiresAt: expiryOf(layout, queue),
     decision: { queue, layout },
   };

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { isTimeZone } from "../time";
-import { dateField, ownedFields, textField, UNSTAMPED, wholeNumberField } from "./fields";
+import { instantField, ownedFields, textField, UNSTAMPED, wholeNumberField } from "./fields";
 
 export const REMINDER_LEADS_MIN = [0, 5, 10, 15, 30] as const;
 
@@ -29,8 +29,8 @@ export const settingsSchema = z.object({
   breakMin: wholeNumberField("Break", 0, 120).default(0),
   appointmentMarginMin: wholeNumberField("Margin", 0, 120).default(0),
   dailyWorkLimitMin: wholeNumberField("Daily limit", 30, 1440).nullable().default(null),
-  /** The date on which the user last chose "Done for today". */
-  workDoneOn: dateField("workDoneOn").nullable().default(null),
+  /** Set by "Done for today". No work block is planned before this instant. */
+  workPausedUntil: instantField("workPausedUntil").nullable().default(null),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -38,6 +38,12 @@ describe("a repeat with fixed dates", () => {
     expect(openDays(records)).toEqual(["03-31"]);
   });
 
+  it("does not list instances after the horizon's last work hours as unscheduled", () => {
+    const records = repeating({ unit: "day" }, { context: "work" });
+    expect(openDays(records).slice(-2)).toEqual(["01-23", "01-24"]);
+    expect(replan(records, momentAt("2027-01-11 08:00")).outlook.unscheduled).toEqual([]);
+  });
+
   it("keeps its next instance in sight beyond the horizon, without calling it unscheduled", () => {
     const records = withInstance(repeating({ unit: "year" }), { today: "01-11" }, finishTask);
     expect(openTasks(records)).toMatchObject([{ occurrenceDate: "2028-01-11" }]);

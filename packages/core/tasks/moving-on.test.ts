@@ -1,3 +1,4 @@
+import { windowsOn } from "@test/support/builders";
 import { jan, planning } from "@test/support/planning";
 
 import { finishWorkForToday, postponeTask, releaseBlock, resumeWork, startNow } from ".";
@@ -31,7 +32,38 @@ describe("Not now", () => {
   });
 });
 
+describe("during a night shift", () => {
+  const windows = [
+    ...windowsOn([1, 2], "22:00", "24:00", "work"),
+    ...windowsOn([2, 3], "00:00", "06:00", "work"),
+  ];
+
+  test.each([jan(11, "22:30"), jan(12, "04:00")])(
+    "Done for today at %s moves work to the next shift",
+    (now) => {
+      const plan = planning({ A: {} }, { windows, now }).edit(finishWorkForToday());
+      expect(plan.lines).toEqual(["12 22:00–23:00 A"]);
+    },
+  );
+
+  test("Done for today still applies after midnight", () => {
+    const plan = planning({ A: {} }, { windows, now: jan(11, "22:30") }).edit(finishWorkForToday());
+    expect(plan.at(jan(12, "00:30")).lines).toEqual(["12 22:00–23:00 A"]);
+  });
+
+  test("Tomorrow skips the rest of the shift", () => {
+    const plan = planning({ A: {} }, { windows, now: jan(11, "22:30") });
+    expect(plan.onTask("A", postponeTask, "tomorrow").lines).toEqual(["12 22:00–23:00 A"]);
+  });
+});
+
 describe("Done for today", () => {
+  test("ends at midnight when work hours cover whole days", () => {
+    const windows = windowsOn([1, 2, 3], "00:00", "24:00", "work");
+    const plan = planning({ A: {} }, { windows }).edit(finishWorkForToday());
+    expect(plan.lines).toEqual(["12 00:00–01:00 A"]);
+  });
+
   test("moves the rest of today's work on without a miss, and leaves the evening", () => {
     const plan = planning({ A: {}, B: {}, Home: { context: "private" } });
     plan.onTask("A", startNow).at(jan(11, "10:20")).edit(finishWorkForToday());

@@ -1,6 +1,7 @@
-import { intoHistory, plannedBlocks, revisedPlan } from "../planner";
+import { availabilityOf, intoHistory, plannedBlocks, revisedPlan } from "../planner";
 import { changeSettings, type Edit } from "../records";
 import { addDays, dateAt, epochAt, toInstant, weekdayOf } from "../time";
+import { getDayBoundary } from "./day-boundary";
 import { updateTask } from "./editing";
 import { plannedBlockById, taskById } from "./look-up";
 
@@ -11,13 +12,17 @@ export function releaseBlock(blockId: string): Edit {
 
 export type Postponement = "tomorrow" | "nextWeek";
 
-/** Sets the earliest start to the beginning of tomorrow or of next Monday. */
+/** Sets `notBefore` to the start of tomorrow or next Monday, or to the end of a night shift if later. */
 export function postponeTask(taskId: string, until: Postponement): Edit {
   return (records, context) => {
     const { timeZone } = records.settings;
     const today = dateAt(context.now, timeZone);
     const date = addDays(today, until === "tomorrow" ? 1 : 8 - weekdayOf(today));
-    const notBefore = toInstant(epochAt(date, "00:00", timeZone));
+    const dayBoundary = getDayBoundary(
+      availabilityOf(records, context),
+      taskById(records, taskId).context,
+    );
+    const notBefore = toInstant(Math.max(epochAt(date, "00:00", timeZone), dayBoundary));
     return updateTask(taskId, { notBefore })(records, context);
   };
 }
@@ -30,16 +35,16 @@ export function planAgain(): Edit {
   };
 }
 
-/** "Done for today" closes the rest of today's work hours. Private tasks stay. */
+/** "Done for today" closes the work hours up to the day boundary. Private blocks stay planned. */
 export function finishWorkForToday(): Edit {
   return (records, context) => {
-    const workDoneOn = dateAt(context.now, records.settings.timeZone);
+    const workPausedUntil = toInstant(getDayBoundary(availabilityOf(records, context), "work"));
     const staying = plannedBlocks(records).filter(
       ({ taskId, end }) =>
         Date.parse(end) <= context.now || taskById(records, taskId).context !== "work",
     );
     return [
-      ...changeSettings({ workDoneOn })(records, context),
+      ...changeSettings({ workPausedUntil })(records, context),
       { kind: "plan", record: revisedPlan(records.plan, staying, context) },
     ];
   };
@@ -47,5 +52,5 @@ export function finishWorkForToday(): Edit {
 
 /** Takes "Done for today" back. */
 export function resumeWork(): Edit {
-  return changeSettings({ workDoneOn: null });
+  return changeSettings({ workPausedUntil: null });
 }

@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./platform/configure-zod";
 
 import { registerRootComponent } from "expo";
 

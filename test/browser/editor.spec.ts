@@ -107,7 +107,7 @@ test("a task keeps its earliest start and its order, and a cycle is refused by n
   const waitsFor = page.getByRole("dialog", { name: "Waits for" });
   const pickAwaited = async (title: string): Promise<void> => {
     await editorOf(page).getByRole("button", { name: "Waits for" }).click();
-    await waitsFor.getByRole("button", { name: title }).click();
+    await waitsFor.getByRole("checkbox", { name: title }).click();
   };
 
   await openEditor(page);

@@ -69,7 +69,13 @@ export const textSizes = {
 
 export const radii = { sm: 8, md: 10, lg: 12, xl: 20, full: 999 } as const;
 
-export const sizes = { gutter: 16, readingWidth: 720, sidebar: 216, detailPanel: 360 } as const;
+export const sizes = {
+  gutter: 16,
+  readingWidth: 720,
+  rail: 96,
+  sidebar: 216,
+  detailPanel: 360,
+} as const;
 
 export const motionMs = { enter: 260, exit: 160 } as const;
 

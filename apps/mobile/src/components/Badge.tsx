@@ -34,6 +34,11 @@ export function ContextChip({ context }: { context: Context }): ReactNode {
   return <Badge label={CONTEXT_LABELS[context]} tone={context} />;
 }
 
+/** For a repeat instance that stands for `count` dates, its own included. */
+export function CoveredRepeatsBadge({ count }: { count: number }): ReactNode {
+  return count > 1 && <Badge tone="quiet" label={`Covers ${count} repeats`} />;
+}
+
 export function RiskBadge(): ReactNode {
   return <Badge label="At risk" tone="risk" />;
 }

@@ -6,7 +6,7 @@ import { useLayout } from "@/lib/use-layout";
 import { useTaskActions } from "@/state/task-actions";
 
 import { AppText } from "./AppText";
-import { Badge, ContextChip, RiskBadge } from "./Badge";
+import { ContextChip, CoveredRepeatsBadge, RiskBadge } from "./Badge";
 import { BlockSwipes } from "./BlockSwipes";
 import { Button } from "./Button";
 import { useUnlessSwiping } from "./SwipeActions";
@@ -21,7 +21,7 @@ export function BlockBadges({ entry: { task, part } }: BlockProps): ReactElement
     <>
       <ContextChip context={task.context} />
       {task.atRisk && <RiskBadge />}
-      {task.covers > 1 && <Badge tone="quiet" label={`Covers ${task.covers}`} />}
+      <CoveredRepeatsBadge count={task.covers} />
       {part && (
         <AppText variant="label" tone="quiet">
           {partLabel(part)}

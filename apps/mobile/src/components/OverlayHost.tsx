@@ -12,6 +12,8 @@ import { Toast } from "./Toast";
 /** On phones a toast stays clear of the tab bar and the floating button. */
 const ABOVE_TABS = 140;
 
+const NAVIGATION_WIDTHS = { phone: 0, rail: sizes.rail, split: sizes.sidebar };
+
 const styles = StyleSheet.create({
   passThrough: { pointerEvents: "box-none", justifyContent: "flex-end" },
 });
@@ -24,11 +26,14 @@ export function OverlayHost({ isRoot = false }: { isRoot?: boolean }): ReactNode
   const id = useId();
   const { toast, question, hosts } = useOverlays();
   const insets = useSafeAreaInsets();
-  const isPhone = useLayout() === "phone";
-  const place = {
+  const layout = useLayout();
+  const isPhone = layout === "phone";
+  const toastLayout = {
+    // Start alignment keeps the toast off the task panel's buttons.
+    alignItems: isRoot && !isPhone ? "flex-start" : "center",
     marginBottom: insets.bottom + (isPhone ? ABOVE_TABS : sizes.gutter),
-    marginLeft: isRoot && !isPhone ? sizes.sidebar : 0,
-  };
+    marginLeft: isRoot ? insets.left + NAVIGATION_WIDTHS[layout] : 0,
+  } as const;
   useEffect(() => (isRoot ? undefined : addOverlayHost(id)), [id, isRoot]);
   const isInFront = isRoot ? hosts.length === 0 : hosts.at(-1) === id;
 
@@ -38,7 +43,7 @@ export function OverlayHost({ isRoot = false }: { isRoot?: boolean }): ReactNode
         behavior="padding"
         style={[StyleSheet.absoluteFill, styles.passThrough]}
       >
-        <View role="status" className="items-center px-[16px]" style={[styles.passThrough, place]}>
+        <View role="status" className="px-[16px]" style={[styles.passThrough, toastLayout]}>
           {isInFront && toast && <Toast toast={toast} />}
         </View>
       </KeyboardAvoidingView>

@@ -24,6 +24,8 @@ interface Props {
   searchLabel: string;
   options: readonly PickerOption[];
   selected: readonly string[];
+  /** Renders the options as checkboxes. */
+  isMultiSelect?: boolean;
   onPick: (value: string) => void;
   onClose: () => void;
   footer?: ReactNode;
@@ -44,11 +46,39 @@ function matching(options: readonly PickerOption[], query: string): readonly Pic
   return [...found.filter(leads), ...found.filter((option) => !leads(option))];
 }
 
+interface OptionRowProps {
+  option: PickerOption;
+  isSelected: boolean;
+  isCheckbox: boolean;
+  onPress: () => void;
+}
+
+function OptionRow({
+  option: { label, hint },
+  isSelected,
+  isCheckbox,
+  onPress,
+}: OptionRowProps): ReactElement {
+  const rowProps = { label, hint, onPress, chevron: false, className: "border-b border-border" };
+  if (isCheckbox) {
+    const icon = <Icon name={isSelected ? "checkbox" : "square-outline"} tone="accent" />;
+    return <Row {...rowProps} role="checkbox" aria-checked={isSelected} trailing={icon} />;
+  }
+  return (
+    <Row
+      {...rowProps}
+      aria-label={isSelected ? `${label}, selected` : undefined}
+      trailing={isSelected && <Icon name="checkmark" tone="accent" />}
+    />
+  );
+}
+
 /** A long list to choose from, with search. */
 export function PickerSheet({
   searchLabel,
   options,
   selected,
+  isMultiSelect = false,
   onPick,
   placeholder,
   ...sheet
@@ -82,14 +112,11 @@ export function PickerSheet({
           )
         }
         renderItem={({ item }) => (
-          <Row
-            label={item.label}
-            hint={item.hint}
-            aria-label={selected.includes(item.value) ? `${item.label}, selected` : undefined}
-            chevron={false}
-            trailing={selected.includes(item.value) && <Icon name="checkmark" tone="accent" />}
+          <OptionRow
+            option={item}
+            isSelected={selected.includes(item.value)}
+            isCheckbox={isMultiSelect}
             onPress={() => onPick(item.value)}
-            className="border-b border-border"
           />
         )}
       />

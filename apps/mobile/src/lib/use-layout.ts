@@ -1,16 +1,16 @@
 import { useSyncExternalStore } from "react";
 import { Dimensions } from "react-native";
 
-/** Tabs at the bottom, a sidebar, or a sidebar with room for a task's details beside the list. */
-type Layout = "phone" | "sidebar" | "split";
+/** Tabs at the bottom, a navigation rail, or a sidebar with room for a task's details beside the list. */
+type Layout = "phone" | "rail" | "split";
 
-const SIDEBAR_FROM = 720;
-const SPLIT_FROM = 1080;
+const RAIL_MIN_WIDTH = 720;
+const SPLIT_MIN_WIDTH = 1080;
 
-function currentLayout(): Layout {
+function getLayout(): Layout {
   const { width } = Dimensions.get("window");
-  if (width >= SPLIT_FROM) return "split";
-  return width >= SIDEBAR_FROM ? "sidebar" : "phone";
+  if (width >= SPLIT_MIN_WIDTH) return "split";
+  return width >= RAIL_MIN_WIDTH ? "rail" : "phone";
 }
 
 function onResize(listener: () => void): () => void {
@@ -19,5 +19,5 @@ function onResize(listener: () => void): () => void {
 }
 
 export function useLayout(): Layout {
-  return useSyncExternalStore(onResize, currentLayout);
+  return useSyncExternalStore(onResize, getLayout);
 }

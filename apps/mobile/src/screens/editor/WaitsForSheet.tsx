@@ -52,6 +52,7 @@ export function WaitsForSheet({
       searchLabel="Search tasks to wait for"
       options={options}
       selected={value}
+      isMultiSelect
       onPick={toggle}
       onClose={onClose}
       footer={

@@ -2,10 +2,7 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Icon } from "@/components/Icon";
-import { Tappable } from "@/components/Tappable";
-
+import { TabButton } from "./TabButton";
 import { tabItems } from "./tabs";
 
 export function TabBar(props: BottomTabBarProps): ReactNode {
@@ -16,26 +13,8 @@ export function TabBar(props: BottomTabBarProps): ReactNode {
       style={{ paddingBottom: props.insets.bottom }}
     >
       <View role="tablist" className="flex-row">
-        {tabItems(props).map(({ label, icon, isActive, tone, open }) => (
-          <Tappable
-            key={label}
-            role="tab"
-            aria-selected={isActive}
-            onPress={open}
-            className="m-[4px] min-h-[52px] grow basis-0 items-center justify-center gap-[2px] rounded-md"
-          >
-            <Icon name={icon} size={24} tone={tone} />
-            {/* Four labels share one line, so they grow with the text size only as far as they fit. */}
-            <AppText
-              variant="caption"
-              weight="semibold"
-              tone={tone}
-              maxFontSizeMultiplier={1.2}
-              className="web:text-[min(0.75rem,4.4vw)] web:leading-snug"
-            >
-              {label}
-            </AppText>
-          </Tappable>
+        {tabItems(props).map((item) => (
+          <TabButton key={item.label} item={item} className="m-[4px] grow basis-0" />
         ))}
       </View>
     </View>

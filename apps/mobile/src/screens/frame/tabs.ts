@@ -9,7 +9,7 @@ export const TABS = [
   { name: "settings", href: "/settings", label: "Settings", icon: "settings" },
 ] as const;
 
-interface TabItem {
+export interface TabItem {
   label: string;
   icon: IconName;
   isActive: boolean;

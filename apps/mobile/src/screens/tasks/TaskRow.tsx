@@ -4,7 +4,7 @@ import { dateAt, formatDuration, type Instant } from "@hourfern/core/time";
 import type { ReactNode } from "react";
 
 import { AppText } from "@/components/AppText";
-import { Badge, ContextChip, RiskBadge } from "@/components/Badge";
+import { Badge, ContextChip, CoveredRepeatsBadge, RiskBadge } from "@/components/Badge";
 import { TaskCard } from "@/components/TaskCard";
 import type { Format } from "@/lib/format";
 import { statusLabel } from "@/lib/task-labels";
@@ -49,7 +49,7 @@ export function TaskRow({ task, start }: Props): ReactNode {
       {repeat && (
         <Badge tone="quiet" label={describeRepeat({ ...repeat, until: null, count: null })} />
       )}
-      {isOpen && task.covers > 1 && <Badge tone="quiet" label={`Covers ${task.covers}`} />}
+      {isOpen && <CoveredRepeatsBadge count={task.covers} />}
     </TaskCard>
   );
 }

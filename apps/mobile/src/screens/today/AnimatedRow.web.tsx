@@ -1,30 +1,47 @@
 // Reanimated's web layout transitions insert one stylesheet rule per row, and each insertion makes
-// the browser recalculate all styles. The Web Animations API needs no rule.
+// the browser recalculate all styles. Inline CSS transitions need no rule.
 import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 
 import { motionMs } from "@/theme";
 
-const TIMING = { duration: motionMs.enter, easing: "ease-out" };
+type RowOffsets = ReadonlyMap<HTMLElement, number>;
 
-function animateRow(row: HTMLElement, previousTop: number | undefined, top: number): void {
-  if (previousTop === undefined) row.animate({ opacity: [0, 1] }, TIMING);
-  else if (previousTop !== top)
-    row.animate({ translate: [`0 ${previousTop - top}px`, "0 0"] }, TIMING);
+/**
+ * Fades new rows in, and moves the others from their previous offset. It avoids `Element.animate`,
+ * after which Chromium can keep the inert state that a row had under a modal dialog.
+ */
+function animateRows(
+  container: HTMLElement,
+  previousOffsets: RowOffsets,
+  offsets: RowOffsets,
+): void {
+  const changedRows = [...offsets].filter(([row, offset]) => previousOffsets.get(row) !== offset);
+  for (const [row, offset] of changedRows) {
+    const previousOffset = previousOffsets.get(row);
+    row.style.cssText =
+      previousOffset === undefined ? "opacity: 0" : `translate: 0 ${previousOffset - offset}px`;
+  }
+  // Reading the layout commits the start values.
+  container.getBoundingClientRect();
+  for (const [row] of changedRows) {
+    row.style.cssText = `transition: opacity ${motionMs.enter}ms, translate ${motionMs.enter}ms`;
+    row.ontransitionend = () => row.removeAttribute("style");
+  }
 }
 
 /** Animates the children of `container` after each DOM change in it. Returns the cleanup function. */
 function observeRows(container: HTMLDivElement): () => void {
-  let previousTops: Map<HTMLElement, number> | undefined;
+  let previousOffsets: RowOffsets | undefined;
   let frameId = 0;
 
   function animateChanges(): void {
     const rows = [...container.children] as HTMLElement[];
-    const tops = new Map(rows.map((row) => [row, row.offsetTop]));
-    if (previousTops && !matchMedia("(prefers-reduced-motion: reduce)").matches) {
-      for (const [row, top] of tops) animateRow(row, previousTops.get(row), top);
+    const offsets = new Map(rows.map((row) => [row, row.offsetTop]));
+    if (previousOffsets && !matchMedia("(prefers-reduced-motion: reduce)").matches) {
+      animateRows(container, previousOffsets, offsets);
     }
-    previousTops = tops;
+    previousOffsets = offsets;
   }
 
   function scheduleFrame(): void {
@@ -45,7 +62,7 @@ function observeRows(container: HTMLDivElement): () => void {
 
 export function AnimatedRowGroup({ children }: PropsWithChildren): ReactElement {
   return (
-    <div ref={observeRows} className="contents">
+    <div ref={observeRows} className="relative flex flex-col gap-3">
       {children}
     </div>
   );

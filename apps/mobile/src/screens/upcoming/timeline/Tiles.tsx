@@ -92,7 +92,14 @@ export function BlockTile({ entry, height }: { entry: BlockEntry; height: number
   );
 }
 
-export function BusyTile({ entry, height }: { entry: BusyEntry; height: number }): ReactElement {
+interface BusyTileProps {
+  entry: BusyEntry;
+  height: number;
+  /** The tile shares its column. Its title gets one line, because wrapping would break words. */
+  isNarrow: boolean;
+}
+
+export function BusyTile({ entry, height, isNarrow }: BusyTileProps): ReactElement {
   const { title, time } = useBusyText(entry);
   return (
     <View
@@ -105,7 +112,7 @@ export function BusyTile({ entry, height }: { entry: BusyEntry; height: number }
         title={title}
         span={entry.allDay ? undefined : entry}
         tone="quiet"
-        height={height}
+        height={isNarrow ? TILE_PADDING + LINE_HEIGHT : height}
       />
     </View>
   );

@@ -48,7 +48,7 @@ export function TimelineColumn({
             {entry.kind === "block" ? (
               <BlockTile entry={entry} height={box.height} />
             ) : (
-              <BusyTile entry={entry} height={box.height} />
+              <BusyTile entry={entry} height={box.height} isNarrow={lanes > 1} />
             )}
           </View>
         );

@@ -11,12 +11,20 @@ export function idField(name: string): z.ZodGUID {
   return z.guid(`${name} must be a UUID`);
 }
 
+const CANONICAL_INSTANT_LENGTH = "2027-01-11T09:00:00.000Z".length;
+
+/** Most values are canonical already, and formatting them again would dominate a record's parse. */
+function normalizeInstant(dateTime: string): string {
+  const isCanonical = dateTime.length === CANONICAL_INSTANT_LENGTH && dateTime.endsWith("Z");
+  return isCanonical ? dateTime : toInstant(Date.parse(dateTime));
+}
+
 /** Accepts any offset and keeps UTC, so that stored instants compare as text. */
 export function instantField(name: string): z.ZodISODateTime {
   const error = `${name} must be a date and time such as 2027-01-11T09:00:00Z`;
   return z.iso
     .datetime({ offset: true, abort: true, error })
-    .overwrite((text) => toInstant(Date.parse(text)))
+    .overwrite(normalizeInstant)
     .refine((text) => /^\d{4}-/.test(text), error);
 }
 

@@ -22,8 +22,6 @@ export function addTasks(drafts: readonly (TaskDraft & Partial<Pick<Task, "impor
     drafts.flatMap((draft, index): Change[] => {
       const fields = parseInput(taskDraftSchema, draft);
       const record = parseInput(taskSchema, {
-        ...fields,
-        ...UNSTAMPED,
         id: context.newId(),
         status: "open",
         rescheduleCount: 0,
@@ -32,6 +30,8 @@ export function addTasks(drafts: readonly (TaskDraft & Partial<Pick<Task, "impor
         // A millisecond apart, so that equal tasks are planned in the order of their list.
         createdAt: toInstant(context.now + index),
         importKey: draft.importKey,
+        ...fields,
+        ...UNSTAMPED,
       });
       if (fields.repeat) return startSeries(record, fields.repeat)(records, context);
       return [{ kind: "task", record }];

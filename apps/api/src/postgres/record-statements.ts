@@ -17,27 +17,26 @@ export const STORED_RECORD = {
 
 /** The ledger beside each of the named records, all as of one moment. */
 export const readHoldings = prepared((db) => {
-  const { changedAt, recordCount, byteCount } = accounts;
   // One look-up for each key. Given the whole list, PostgreSQL may scan all of a large account.
   const row = db
     .select(STORED_RECORD)
     .from(records)
-    .where(and(isOwned, eq(records.key, sql`wanted`)))
+    .where(and(isOwned, eq(records.key, sql`requested_key`)))
     .limit(1)
     .as("row");
   return db
     .select({
-      ledger: { changedAt, recordCount, byteCount },
-      row: {
-        key: row.key,
-        json: row.json,
-        changedAt: row.changedAt,
-        sessionId: row.sessionId,
-        overtakenHash: row.overtakenHash,
-      },
+      accountChangedAt: accounts.changedAt,
+      recordCount: accounts.recordCount,
+      byteCount: accounts.byteCount,
+      key: row.key,
+      json: row.json,
+      changedAt: row.changedAt,
+      sessionId: row.sessionId,
+      overtakenHash: row.overtakenHash,
     })
     .from(accounts)
-    .leftJoin(sql`unnest(${value("keys")}::text[]) as wanted`, sql`true`)
+    .leftJoin(sql`unnest(${value("keys")}::text[]) as requested_key`, sql`true`)
     .leftJoinLateral(row, sql`true`)
     .where(isAccount)
     .prepare("read_holdings");
@@ -45,7 +44,7 @@ export const readHoldings = prepared((db) => {
 
 /**
  * Writes the ledger and the rows, or nothing if the ledger has moved on from `readAt`. The rows
- * come as one list for each column.
+ * come as one array per column, except `jsonLines`: an array literal would escape every quote.
  */
 export const writeHoldings = prepared((db) => {
   const ledger = db.$with("ledger").as(
@@ -64,8 +63,9 @@ export const writeHoldings = prepared((db) => {
     .insert(records)
     .select(
       sql`select * from ${ledger}, unnest(
-        ${value("keys")}::text[], ${value("jsons")}::text[], ${value("changeTimes")}::bigint[],
-        ${value("sessionIds")}::uuid[], ${value("overtakenHashes")}::text[])`,
+        ${value("keys")}::text[], string_to_array(${value("jsonLines")}, chr(10)),
+        ${value("changeTimes")}::bigint[], ${value("sessionIds")}::uuid[],
+        ${value("overtakenHashes")}::text[])`,
     )
     .onConflictDoUpdate({
       target: [records.userId, records.key],

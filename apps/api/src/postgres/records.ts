@@ -7,6 +7,21 @@ import type { Database } from "./database";
 import { readHoldings, readPage, STORED_RECORD, writeHoldings } from "./record-statements";
 import { accounts, records } from "./schema";
 
+/** Returns undefined if there is no account `userId`. */
+async function readRows(
+  db: NodePgDatabase,
+  userId: string,
+  keys: RecordKey[],
+): Promise<Holdings | undefined> {
+  const results = await readHoldings(db).execute({ userId, keys });
+  if (!results[0]) return undefined;
+  const { accountChangedAt, recordCount, byteCount } = results[0];
+  return {
+    ledger: { changedAt: accountChangedAt, recordCount, byteCount },
+    rows: results.filter((result): result is typeof result & StoredRecord => result.key !== null),
+  };
+}
+
 /** False, with nothing written, if the account has changed since `stored` was read. */
 async function write(
   db: NodePgDatabase,
@@ -19,7 +34,7 @@ async function write(
     readAt: stored.ledger.changedAt,
     ...ledger,
     keys: rows.map(({ key }) => key),
-    jsons: rows.map(({ json }) => json),
+    jsonLines: rows.map(({ json }) => json).join("\n"),
     changeTimes: rows.map(({ changedAt }) => changedAt),
     sessionIds: rows.map(({ sessionId }) => sessionId),
     overtakenHashes: rows.map(({ overtakenHash }) => overtakenHash),
@@ -37,9 +52,8 @@ async function update<Decision extends Holdings>(
   keys: RecordKey[],
   decide: (stored: Holdings) => Decision,
 ): Promise<Decision | undefined> {
-  const found = await readHoldings(db).execute({ userId, keys });
-  if (!found[0]) return undefined;
-  const stored = { ledger: found[0].ledger, rows: found.flatMap(({ row }) => row ?? []) };
+  const stored = await readRows(db, userId, keys);
+  if (!stored) return undefined;
   const decision = decide(stored);
   if (decision.rows.length === 0 || (await write(db, userId, stored, decision))) return decision;
 

@@ -21,6 +21,7 @@ export function judge(change: Change, row: StoredRecord | undefined, now: number
   if (lead === 0) return "repeats";
   // Sent again, a version that gave way despite its later stamp would win by that stamp.
   if (row.overtakenHash !== null && row.overtakenHash === digest(json)) return "loses";
+  if (lead > 0) return { json, overtakenHash: row.overtakenHash };
   if (!replacesStored(change, stored, { storedAt: toEpochMs(row.changedAt), now })) return "loses";
-  return { json, overtakenHash: lead < 0 ? digest(row.json) : row.overtakenHash };
+  return { json, overtakenHash: digest(row.json) };
 }

@@ -11,7 +11,7 @@ export function createStorage(): StorageService {
   const tabs = new BroadcastChannel(DATABASE);
   let connection: Promise<Database> | undefined;
 
-  // Browsers close an idle connection at will, so a failed call lets the next one connect anew.
+  // Browsers may close an idle connection, so a failed call resets `connection` for the next one.
   async function withDatabase<T>(work: (database: Database) => Promise<T>): Promise<T> {
     connection ??= openDB(DATABASE, 1, {
       upgrade: (database) => database.createObjectStore(STORE),
@@ -25,13 +25,16 @@ export function createStorage(): StorageService {
     }
   }
 
+  // Opening now overlaps with the rest of start-up. The first read reports a failure.
+  withDatabase(() => Promise.resolve()).catch(() => undefined);
+
   return {
-    read: (wanted) =>
+    read: (requestedKeys) =>
       withDatabase(async (database) => {
         const { store } = database.transaction(STORE);
         const [keys, values] = await Promise.all([
-          wanted ?? store.getAllKeys(),
-          wanted ? Promise.all(wanted.map((key) => store.get(key))) : store.getAll(),
+          requestedKeys ?? store.getAllKeys(),
+          requestedKeys ? Promise.all(requestedKeys.map((key) => store.get(key))) : store.getAll(),
         ]);
         const found = new Map<string, string>();
         keys.forEach((key, index) => {

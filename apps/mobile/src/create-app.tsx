@@ -1,6 +1,7 @@
 import { ExpoRoot } from "expo-router";
 import type { ReactElement } from "react";
 
+import { preloadAppFonts } from "@/screens/frame/use-app-fonts";
 import type { Runtime } from "@/state/runtime";
 import { RuntimeContext } from "@/state/runtime-context";
 
@@ -11,6 +12,7 @@ export function createApp(runtime: Runtime): () => ReactElement {
   // Reading starts while React is still mounting.
   void runtime.engine.open();
   runtime.account.start();
+  preloadAppFonts();
 
   return function App(): ReactElement {
     return (

@@ -1,4 +1,5 @@
 import type { EditContext } from "@hourfern/core/records";
+import { useMemo } from "react";
 
 import type { Engine } from "@/state/engine";
 import { useEngineState, useRuntime } from "@/state/runtime-context";
@@ -7,10 +8,10 @@ import { useEngineState, useRuntime } from "@/state/runtime-context";
 export function useEditContext(): EditContext {
   const { engine } = useRuntime();
   const minute = useEngineState((state) => state.now);
-  return contextFrom(engine, minute);
+  return useMemo(() => createTrialContext(engine, minute), [engine, minute]);
 }
 
-function contextFrom(engine: Engine, earliest: number): EditContext {
+function createTrialContext(engine: Engine, earliest: number): EditContext {
   const context = engine.context();
   return { ...context, now: Math.max(context.now, earliest) };
 }

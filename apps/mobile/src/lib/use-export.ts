@@ -5,7 +5,7 @@ import { useRuntime } from "@/state/runtime-context";
 
 import { loadParsers } from "./load-parsers";
 import { hideToast, showToast } from "./overlays";
-import { waitForPaint } from "./wait-for-paint";
+import { runAfterPaint } from "./run-after-paint";
 
 interface ExportKind {
   stem: string;
@@ -44,7 +44,7 @@ export function useExport(): (name: ExportName) => Promise<boolean> {
     const { stem, extension, mimeType, write } = EXPORTS[name];
     const { records, outlook } = engine.store.getState();
     showToast({ message: "Preparing your export…" });
-    await waitForPaint();
+    await new Promise<void>(runAfterPaint);
     try {
       const text = await write(records, services.clock.now());
       hideToast();

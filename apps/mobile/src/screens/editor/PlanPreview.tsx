@@ -1,14 +1,17 @@
 import { InputError, type TaskDraft } from "@hourfern/core/records";
 import { previewLanding } from "@hourfern/core/task-editing";
 import { dequal } from "dequal";
-import { useDeferredValue, useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 
 import { Notice } from "@/components/Notice";
 import { useEditContext } from "@/lib/use-edit-context";
 import { useFormat } from "@/lib/use-format";
+import { useDebouncedResult } from "@/lib/use-debounced-result";
 import { useEngineState } from "@/state/runtime-context";
 
 import { landingWords } from "./landing-words";
+
+const PREVIEW_DELAY_MS = 80;
 
 interface Props {
   taskId?: string;
@@ -18,15 +21,19 @@ interface Props {
 
 export function PlanPreview({ taskId, fields: { title, notes, ...planning } }: Props): ReactNode {
   const format = useFormat();
-  const records = useDeferredValue(useEngineState((state) => state.records));
-  const context = useDeferredValue(useEditContext());
+  const records = useEngineState((state) => state.records);
+  const context = useEditContext();
 
-  // Words don't move a task, so typing them sets off no trial replan. Other changes paint first.
-  const [settled, setSettled] = useState(planning);
-  if (!dequal(settled, planning)) setSettled(planning);
-  const deferred = useDeferredValue<typeof planning | null>(settled, null);
+  // `title` and `notes` do not affect placement, so a change to them starts no trial replan.
+  const [fields, setFields] = useState(planning);
+  if (!dequal(fields, planning)) setFields(planning);
+  const trial = useMemo(() => ({ records, fields, context }), [records, fields, context]);
 
-  const landing = deferred && previewLanding(records, taskId, deferred, context);
+  const landing = useDebouncedResult(
+    trial,
+    (input) => previewLanding(input.records, taskId, input.fields, input.context),
+    PREVIEW_DELAY_MS,
+  );
   if (!landing) return <Notice icon="time-outline" title="Finding a time…" />;
   if (landing instanceof InputError) {
     return (

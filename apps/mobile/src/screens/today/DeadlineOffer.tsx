@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 
 import { Row } from "@/components/Row";
 import { countOf } from "@/lib/labels";
-import { useSettled } from "@/lib/use-settled";
+import { useDebouncedResult } from "@/lib/use-debounced-result";
 import { useRuntime } from "@/state/runtime-context";
 import { useTaskActions } from "@/state/task-actions";
 
@@ -14,7 +14,9 @@ export function DeadlineOffer({ records }: { records: Records }): ReactNode {
   const { engine } = useRuntime();
   const actions = useTaskActions();
   // The count takes a trial replan, for which no tap should wait.
-  const count = useSettled(records, (settled) => savableDeadlines(settled, engine.context()));
+  const count = useDebouncedResult(records, (settled) =>
+    savableDeadlines(settled, engine.context()),
+  );
   if (!count || records.settings.protectDeadlines) return null;
   return (
     <AnimatedRow>

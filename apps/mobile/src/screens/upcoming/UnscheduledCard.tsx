@@ -9,7 +9,7 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { TaskHeadline } from "@/components/TaskHeadline";
-import { useSettled } from "@/lib/use-settled";
+import { useDebouncedResult } from "@/lib/use-debounced-result";
 import { useEngineState, useRuntime } from "@/state/runtime-context";
 import { useTaskActions } from "@/state/task-actions";
 
@@ -23,7 +23,9 @@ function RemedyButtons({ task }: { task: Task }): ReactNode {
   const { engine } = useRuntime();
   const actions = useTaskActions();
   const records = useEngineState((state) => state.records);
-  const remedy = useSettled(records, (settled) => firstRemedy(settled, task.id, engine.context()));
+  const remedy = useDebouncedResult(records, (settled) =>
+    firstRemedy(settled, task.id, engine.context()),
+  );
   if (remedy === undefined) return null;
   return (
     <>

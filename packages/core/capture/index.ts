@@ -1,4 +1,3 @@
-export type { DateOrder } from "../date-order";
 export type { CaptureContext } from "./context";
 export { readDate } from "./dates";
 export { draftOfLine, fitTitle } from "./drafts";

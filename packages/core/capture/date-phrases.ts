@@ -19,6 +19,8 @@ const WORTH_PARSING = new RegExp(
 
 const START_CUE = /\b(?:not before|start(?:s|ing)?(?: from)?:?|from|after)(?: on)?(?: the)? +$/i;
 const DEADLINE_CUE = /\b(?:due(?: by| on)?:?|deadline:?|by|before|until|till|on)(?: the)? +$/i;
+/** Removed from the title together with a date, but no evidence that the words are one. */
+const LEADING_PREPOSITION = /\bfor +$/i;
 /** After these a date is a thing that the title speaks of: "the sun", "Black Friday", "step 1.2.". */
 const NAMING_WORD =
   /\b(?:the|an?|my|our|your|last|past|every|black|good|cyber|of|about|version|release|chapter|section|step|page|room) +$/i;
@@ -73,7 +75,8 @@ export function findDates(line: string, context: CaptureContext): Reading[] {
     const before = line.slice(0, mention.start);
     const startCue = START_CUE.exec(before);
     const cue = startCue ?? DEADLINE_CUE.exec(before);
-    const span = { start: cue?.index ?? mention.start, end: mention.end };
+    const prefix = cue ?? LEADING_PREPOSITION.exec(before);
+    const span = { start: prefix?.index ?? mention.start, end: mention.end };
     if (!cue && !looksLikeDate(line, mention)) continue;
     if (mention.until) {
       cued.push(read("notBefore", mention, span), read("deadline", mention.until, span));

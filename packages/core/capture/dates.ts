@@ -1,7 +1,7 @@
 import { casual, Chrono, GB, type ParsedResult, type Parser } from "chrono-node/en";
 
 import { mapInSteps, type Steps } from "../steps";
-import { dateAt, toWallTime, wallTimeAt, type IsoDate, type WallTime } from "../time";
+import { dateAt, minutesOf, toWallTime, wallTimeAt, type IsoDate, type WallTime } from "../time";
 import type { CaptureContext } from "./context";
 import type { TextSpan } from "./phrases";
 
@@ -75,7 +75,10 @@ export function dateMentions(
   // Counted from midnight, "Friday" on a Friday is today. Only a time can have passed.
   const byDay = parseAt("00:00");
   const timed = byDay.some(({ start }) => start.isCertain("hour"));
-  return (timed ? parseAt(wallTimeAt(now, zone)) : byDay)
+  // chrono-node reads "at 1" as 01:00, so the reference time moves back by the same 12 hours.
+  const shiftMin = BARE_AFTERNOON_HOUR.test(text) ? 12 * 60 : 0;
+  const referenceMin = Math.max(minutesOf(wallTimeAt(now, zone)) - shiftMin, 0);
+  return (timed ? parseAt(toWallTime(referenceMin)) : byDay)
     .map((result) => ({
       start: result.index,
       end: result.index + result.text.length,

@@ -52,6 +52,8 @@ test.each([
   ["Monday 9am", "2027-01-18 09:00"],
   ["sat", "2027-01-16 23:59"],
   ["Friday at 3", "2027-01-15 15:00"],
+  ["at 1", "2027-01-11 13:00"],
+  ["for Friday", "2027-01-15 23:59"],
   ["by 17:00", "2027-01-11 17:00"],
   ["by 9am", "2027-01-12 09:00"],
   ["in 2 hours", "2027-01-11 12:00"],
@@ -61,6 +63,11 @@ test.each([
 ])("the deadline %s is %s", (words, wall) => {
   const { title, fields } = parse(`Pay rent ${words}`);
   expect({ title, fields }).toEqual({ title: "Pay rent", fields: { deadline: instant(wall) } });
+});
+
+test("an afternoon hour that has passed means tomorrow", () => {
+  const { fields } = parse("Call the bank at 1", { now: at("2027-01-11 14:00") });
+  expect(fields.deadline).toBe(instant("2027-01-12 13:00"));
 });
 
 test("numeric dates follow the device's order", () => {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 
 import {
+  isGenerated,
   lookUp,
   type Change,
   type RecordKey,
@@ -26,7 +27,14 @@ function keptItsTick(final: Change, writes: Write[]): boolean {
 /** The writes whose value the merge rule allows a field to end up with. */
 function mayStand(field: string, writes: Write[], clocksHeld: boolean): Write[] {
   // A record that a restore makes on two devices has no common base, and so merges whole.
-  const rivals = writes.filter(({ fields, previous }) => fields.includes(field) || !previous);
+  // Two devices with different zones or series versions generate different values for an instance.
+  const hasOwnGeneratedValue = ({ previous }: Write): boolean =>
+    previous?.kind === "task" &&
+    isGenerated(previous.record) &&
+    !haveSame(field, writes[0]?.previous, previous);
+  const rivals = writes.filter(
+    (write) => write.fields.includes(field) || !write.previous || hasOwnGeneratedValue(write),
+  );
   const last = rivals.at(-1) as Write;
   const metLaterRecord = writes
     .slice(writes.indexOf(last) + 1)

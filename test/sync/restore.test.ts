@@ -1,7 +1,8 @@
 import { readBackup, restorePatch, toBackup } from "@hourfern/core/backup";
+import { replan } from "@hourfern/core/planner";
 import { live } from "@hourfern/core/records";
 import { deleteTask, finishTask } from "@hourfern/core/tasks";
-import { MINUTE_MS } from "@hourfern/core/time";
+import { DAY_MS, MINUTE_MS } from "@hourfern/core/time";
 
 import type { Client } from "./client";
 import { addTask, households, syncInTurn, titlesIn } from "./household";
@@ -57,4 +58,22 @@ it("keeps tasks restored on an empty device that signs in afterwards, time and a
     await syncInTurn(phone, fresh);
     expect(titlesIn(fresh.state().records)).toEqual(["Second"]);
   }
+});
+
+it("reopens a task whose block is done here and missed in the restored export", async () => {
+  const home = newHousehold();
+  const [phone, staleDevice] = [await home.signedIn(), await home.signedIn()];
+  const taskId = addTask(phone, "Draft invoice");
+  await syncInTurn(phone, staleDevice);
+  phone.engine.edit(finishTask(taskId));
+  await syncInTurn(phone);
+  const nextDay = { ...staleDevice.engine.context(), now: staleDevice.clock.now() + DAY_MS };
+  const { records } = replan(staleDevice.state().records, nextDay);
+  const backup = readBackup(JSON.stringify(toBackup(records, nextDay.now)));
+
+  phone.engine.transact((data, moment) => restorePatch(data, backup, moment), "edit");
+  await syncInTurn(phone);
+  await phone.engine.refresh();
+
+  expect(phone.state().records.task.get(taskId)?.status).toBe("open");
 });

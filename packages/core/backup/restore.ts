@@ -29,33 +29,41 @@ function contentOf({ kind, record }: Change): object {
   return { ...(kind === "task" ? asEntered(record) : record), ...UNSTAMPED };
 }
 
-function isDeleted(records: Records, key: RecordKey): boolean {
-  const record = lookUp(records, key)?.record;
-  return record !== undefined && "deleted" in record && record.deleted;
+function isDoneBlock(change: Change | undefined): boolean {
+  return change?.kind === "planBlock" && change.record.state === "done";
+}
+
+/** Whether the current version of `key` would win a merge against the saved one, whatever its stamp. */
+function needsNewId(records: Records, saved: Records, key: RecordKey): boolean {
+  const current = lookUp(records, key);
+  if (current && "deleted" in current.record && current.record.deleted) return true;
+  return isDoneBlock(current) && !isDoneBlock(lookUp(saved, key) ?? current);
 }
 
 /** What makes `records` hold all of the export. Whatever was added since stays, windows aside. */
-function changesToRestore(records: Records, saved: Records): Change[] {
+function getRestoreChanges(records: Records, saved: Records): Change[] {
   // Where tasks have been planned since, the export's plan would only turn into false misses.
   const takesPlan = records.task.size === 0;
-  const wanted = everyRecord(saved)
+  const restored = everyRecord(saved)
     .filter(({ kind, record }) =>
       kind === "task" ? !isGenerated(record) : kind !== "plan" || takesPlan,
     )
-    .map((change) => relink(change, (key) => isDeleted(records, key)));
-  const wantedKeys = new Set(wanted.map(keyOf));
+    .map((change) => relink(change, (key) => needsNewId(records, saved, key)));
+  const restoredKeys = new Set(restored.map(keyOf));
 
-  const differing = wanted.filter((change) => {
+  const differing = restored.filter((change) => {
     const current = lookUp(records, keyOf(change));
     return !current || !dequal(contentOf(current), contentOf(change));
   });
   const otherWindows = live(records.timeWindow).filter(
-    ({ id }) => !wantedKeys.has(`timeWindow:${id}`),
+    ({ id }) => !restoredKeys.has(`timeWindow:${id}`),
   );
   // Work ticked off since would finish a task that the export has open.
   const laterWork = live(records.planBlock).filter(
     ({ id, taskId, state }) =>
-      state === "done" && wantedKeys.has(`task:${taskId}`) && !wantedKeys.has(`planBlock:${id}`),
+      state === "done" &&
+      restoredKeys.has(`task:${taskId}`) &&
+      !restoredKeys.has(`planBlock:${id}`),
   );
   return [
     ...differing,
@@ -65,7 +73,7 @@ function changesToRestore(records: Records, saved: Records): Change[] {
 }
 
 export function previewRestore(records: Records, backup: BackupContents): RestorePreview {
-  const ids = changesToRestore(records, backup.records).flatMap(({ kind, record }) =>
+  const ids = getRestoreChanges(records, backup.records).flatMap(({ kind, record }) =>
     (kind === "task" || kind === "series") && !record.deleted ? record.id : [],
   );
   const reverted = ids.filter((id) => records.task.has(id) || records.series.has(id)).length;
@@ -77,7 +85,7 @@ export function restorePatch(
   backup: BackupContents,
   moment: Moment,
 ): DevicePatch {
-  const restored = changesToRestore(data.records, backup.records);
+  const restored = getRestoreChanges(data.records, backup.records);
   const savedStamps = new Map(restored.map((change) => [keyOf(change), change.record.updatedAt]));
   const patch = editPatch(data, restored, moment);
   // A record that replaces nothing keeps its stamp, which for a released block says when it was.

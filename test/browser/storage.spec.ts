@@ -1,6 +1,7 @@
 import { expect, test } from "@playwright/test";
 
 import { aTask, recordsOf } from "../support/builders";
+import { expectAccessible } from "./support/access";
 import { openApp, openTab } from "./support/app";
 import { addTask } from "./support/editor";
 import { block, blocks } from "./support/plan";
@@ -31,6 +32,7 @@ test("a failed save is shown, and trying again stores the task", async ({ page }
   await addTask(page, { title: "Draft invoice" });
   const retry = page.getByRole("button", { name: "Try again" });
   await expect(retry).toBeVisible();
+  await expectAccessible(page);
 
   await put.evaluate((original) => void (IDBObjectStore.prototype.put = original));
   await retry.click();

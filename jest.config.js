@@ -48,4 +48,8 @@ const phone = (platform) => ({
   moduleNameMapper,
 });
 
-export default { projects: [node, phone("ios"), phone("android")], testTimeout: 120_000 };
+export default {
+  projects: [node, phone("ios"), phone("android")],
+  maxWorkers: "100%",
+  testTimeout: 120_000,
+};

@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 
 import { PHONE } from "./test/browser/support/app";
@@ -8,6 +10,7 @@ export default defineConfig({
   tsconfig: "tsconfig.json",
   globalSetup: "./test/browser/support/global-setup.ts",
   fullyParallel: true,
+  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },

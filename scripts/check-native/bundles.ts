@@ -14,18 +14,27 @@ const EXPECTED_SOURCES = {
 const NOT_FOR_RELEASE = /^\/(dev|test|bench|scripts)\/|^\/(apps|packages)\/.*\.test\.tsx?$/;
 
 /** Each file that went into a platform's bundles, by its path from the repository's root. */
-function sourcesIn(folder: string): string[] {
-  return readdirSync(folder)
+function listSources(directory: string): string[] {
+  return readdirSync(directory)
     .filter((name) => name.endsWith(".map"))
     .flatMap((name) => {
-      const map = JSON.parse(readFileSync(path.join(folder, name), "utf8")) as {
+      const map = JSON.parse(readFileSync(path.join(directory, name), "utf8")) as {
         sources: string[];
       };
       return map.sources;
     });
 }
 
-export function checkBundles(folder: string): void {
+/** NativeWind generates its style module during the export, and an empty one causes no error. */
+function assertStylesBundled(directory: string): void {
+  const bundles = readdirSync(directory).filter((name) => !name.endsWith(".map"));
+  const hasStyles = bundles.some((name) =>
+    readFileSync(path.join(directory, name)).includes("--on-accent"),
+  );
+  assert(hasStyles, `No bundle in ${directory} contains the theme variable --on-accent`);
+}
+
+export function checkBundles(directory: string): void {
   // Hermes has no compiler for Linux on Arm.
   const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
   runExpo(APP, [
@@ -34,12 +43,14 @@ export function checkBundles(folder: string): void {
     "all",
     "--source-maps",
     "--output-dir",
-    folder,
+    directory,
     ...bytecode,
   ]);
 
   for (const [platform, expected] of Object.entries(EXPECTED_SOURCES)) {
-    const sources = sourcesIn(path.join(folder, "_expo/static/js", platform));
+    const bundleDirectory = path.join(directory, "_expo/static/js", platform);
+    if (platform !== "web") assertStylesBundled(bundleDirectory);
+    const sources = listSources(bundleDirectory);
     const missing = expected.filter((file) => !sources.includes(`/apps/mobile/platform/${file}`));
     assert.deepEqual(missing, [], `The ${platform} bundle lacks ${missing.join(", ")}`);
     const strays = sources.filter((source) => NOT_FOR_RELEASE.test(source));

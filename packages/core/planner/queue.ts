@@ -14,6 +14,8 @@ export interface Job {
   /** Its own score, or that of the highest task that waits for it. */
   score: number;
   deadline: number;
+  /** A copy of `task.createdAt`, which saves the sort one indirection per comparison. */
+  createdAt: Task["createdAt"];
   /** Its duration without the time already done. */
   workMs: number;
   /** No new block starts sooner: now, its earliest start or the end of a "Not now". */
@@ -32,6 +34,7 @@ function jobOf(task: Task, progress: Progress | undefined, now: number): Job {
     rank: 0,
     score: scoreParts(task, now, deadline).total,
     deadline,
+    createdAt: task.createdAt,
     workMs: (task.durationMin - (progress?.doneMin ?? 0)) * MINUTE_MS,
     earliest: roundUpToStep(Math.max(now, notBefore, progress?.pausedUntil ?? now)),
     awaits: NO_JOBS,
@@ -41,7 +44,7 @@ function jobOf(task: Task, progress: Progress | undefined, now: number): Job {
 function byScore(a: Job, b: Job): number {
   if (a.score !== b.score) return b.score - a.score;
   if (a.deadline !== b.deadline) return a.deadline < b.deadline ? -1 : 1;
-  return compare(a.task.createdAt, b.task.createdAt) || compare(a.task.id, b.task.id);
+  return compare(a.createdAt, b.createdAt) || compare(a.task.id, b.task.id);
 }
 
 /**

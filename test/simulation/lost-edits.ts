@@ -25,25 +25,27 @@ function keptItsTick(final: Change, writes: Write[]): boolean {
 }
 
 /** The writes whose value the merge rule allows a field to end up with. */
-function mayStand(field: string, writes: Write[], clocksHeld: boolean): Write[] {
+function listAllowedWrites(field: string, writes: Write[], clocksHeld: boolean): Write[] {
   // A record that a restore makes on two devices has no common base, and so merges whole.
   // Two devices with different zones or series versions generate different values for an instance.
   const hasOwnGeneratedValue = ({ previous }: Write): boolean =>
     previous?.kind === "task" &&
     isGenerated(previous.record) &&
     !haveSame(field, writes[0]?.previous, previous);
-  const rivals = writes.filter(
+  const competingWrites = writes.filter(
     (write) => write.fields.includes(field) || !write.previous || hasOwnGeneratedValue(write),
   );
-  const last = rivals.at(-1) as Write;
+  const last = competingWrites.at(-1) as Write;
   const metLaterRecord = writes
     .slice(writes.indexOf(last) + 1)
     .some(({ seen }) => !seen.includes(last));
-  const onlyTookBack = rivals.some(({ previous }) => haveSame(field, previous, last.change));
+  const onlyTookBack = competingWrites.some(({ previous }) =>
+    haveSame(field, previous, last.change),
+  );
   const mayLose = !clocksHeld || metLaterRecord || onlyTookBack;
   return [
-    ...(mayLose ? unreplaced(rivals) : [last]),
-    ...rivals.filter(({ rewritten }) => rewritten),
+    ...(mayLose ? unreplaced(competingWrites) : [last]),
+    ...competingWrites.filter(({ rewritten }) => rewritten),
   ];
 }
 
@@ -86,7 +88,7 @@ export function expectNoEditLost(ledger: Ledger, stored: Records): void {
     if (final.kind === "task")
       settledByApp(final.record, stored, ledger).forEach((field) => fields.delete(field));
     for (const field of fields) {
-      const allowed = mayStand(field, writes, ledger.clocksHeld);
+      const allowed = listAllowedWrites(field, writes, ledger.clocksHeld);
       expectThat(
         allowed.some(({ change }) => haveSame(field, change, final)),
         `lost an edit of ${field}`,

@@ -16,7 +16,7 @@ const tooLong = (): Planning =>
   planning({ X: { durationMin: 180, deadline: instant(jan(11, "12:00")) } });
 const overdue = (): Planning => planning({ X: { deadline: instant(jan(8, "12:00")) } });
 const withoutWindow = (): Planning => planning({ X: { context: "private", durationMin: 240 } });
-const withoutHours = (): Planning =>
+const planWithoutHours = (): Planning =>
   planning({ X: {} }, { windows: windowsOn([6], "10:00", "12:00", "private") });
 const horizonFull = (): Planning =>
   planning({ A: {}, B: {}, X: LOW }, { windows: windowsOn([2], "10:00", "11:00", "work") });
@@ -39,7 +39,7 @@ test.each([
   [tooLong, ["Shorten to 2 h", "Move deadline by 1 day"]],
   [overdue, ["Move deadline by 3 days"]],
   [withoutWindow, ["Allow splitting", "Shorten to 3 h"]],
-  [withoutHours, ["Make it a private task"]],
+  [planWithoutHours, ["Make it a private task"]],
   [horizonFull, ["Make it a top task"]],
 ])("only remedies that work are offered: %p", (arrange, labels) => {
   const plan = arrange();

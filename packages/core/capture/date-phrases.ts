@@ -1,6 +1,6 @@
 import { DATE_ONLY_DEADLINE, epochAt, toInstant, type WallTime } from "../time";
 import type { CaptureContext } from "./context";
-import { dateMentions, type DateAndTime, type DateMention } from "./dates";
+import { findDateMentions, type DateAndTime, type DateMention } from "./dates";
 import { endsLine, WEEKDAY, wholeText, wholeWords, type Reading, type TextSpan } from "./phrases";
 
 const MONTH =
@@ -40,7 +40,7 @@ function mentionsIn(line: string, context: CaptureContext): DateMention[] {
   return [...line.matchAll(DATE_WORDS)]
     .filter(([run]) => WORTH_PARSING.test(run))
     .flatMap(({ 0: run, index }) =>
-      dateMentions(run, context).map((mention) => ({
+      findDateMentions(run, context).map((mention) => ({
         ...mention,
         start: index + mention.start,
         end: index + mention.end,

@@ -64,7 +64,7 @@ function partsOf(parts: ParsedResult["start"], text: string): DateAndTime {
 }
 
 /** Every date or time that chrono-node sees in `text`, as the next such moment. */
-export function dateMentions(
+export function findDateMentions(
   text: string,
   { now, zone, dateOrder }: CaptureContext,
 ): DateMention[] {
@@ -95,7 +95,7 @@ export function dateMentions(
 /** The date of a text that is a date and nothing else. */
 export function readDate(text: string, context: CaptureContext): DateAndTime | null {
   const cell = text.trim();
-  const [mention] = dateMentions(cell, context);
+  const [mention] = findDateMentions(cell, context);
   const whole = mention?.start === 0 && mention.end === cell.length;
   return whole && (mention.namesDay || mention.time)
     ? { date: mention.date, time: mention.time }

@@ -41,7 +41,7 @@ export function availabilityOf(records: Records, moment: Moment): Availability {
   const busy = busyTimes(records, horizon.start - marginMs, horizon.end + marginMs);
   const booked = busy.map((span) => inWholeMinutes(padded(span, marginMs)));
   const pauseEnd = workPausedUntil === null ? 0 : Date.parse(workPausedUntil);
-  const closed = pauseEnd > moment.now ? [{ start: horizon.start, end: pauseEnd }] : [];
+  const pausedSpans = pauseEnd > moment.now ? [{ start: horizon.start, end: pauseEnd }] : [];
 
   const hours = perContext((context) => joined(windows.filter((span) => span.context === context)));
   const unbooked = perContext((context) => without(hours[context], booked));
@@ -51,7 +51,7 @@ export function availabilityOf(records: Records, moment: Moment): Availability {
     busy: busy.filter((span) => overlaps(span, horizon)),
     hours,
     unbooked,
-    open: { work: without(unbooked.work, closed), private: unbooked.private },
+    open: { work: without(unbooked.work, pausedSpans), private: unbooked.private },
     breakMs: breakMin * MINUTE_MS,
     workAllowanceMs: workAllowance(records, horizon),
   };

@@ -26,7 +26,7 @@ export interface Job {
 
 const NO_JOBS: readonly Job[] = [];
 
-function jobOf(task: Task, progress: Progress | undefined, now: number): Job {
+function createJob(task: Task, progress: Progress | undefined, now: number): Job {
   const deadline = deadlineOf(task);
   const notBefore = task.notBefore === null ? now : Date.parse(task.notBefore);
   return {
@@ -41,7 +41,7 @@ function jobOf(task: Task, progress: Progress | undefined, now: number): Job {
   };
 }
 
-function byScore(a: Job, b: Job): number {
+function compareJobs(a: Job, b: Job): number {
   if (a.score !== b.score) return b.score - a.score;
   if (a.deadline !== b.deadline) return a.deadline < b.deadline ? -1 : 1;
   return compare(a.createdAt, b.createdAt) || compare(a.task.id, b.task.id);
@@ -61,7 +61,7 @@ function withAwaitedFirst(ranked: readonly Job[]): Job[] {
     for (let job = path.pop(); job; job = path.pop()) {
       reached.add(job);
       const awaited = job.task.afterTaskIds.flatMap((id) => byId.get(id) ?? []);
-      const [next] = awaited.filter((other) => !reached.has(other)).sort(byScore);
+      const [next] = awaited.filter((other) => !reached.has(other)).sort(compareJobs);
       if (next) {
         path.push(job, next);
       } else {
@@ -85,12 +85,12 @@ export function queueOf(
   let anyWaits = false;
   for (const task of records.task.values()) {
     if (!isOpen(task)) continue;
-    const job = jobOf(task, progress.get(task.id), now);
+    const job = createJob(task, progress.get(task.id), now);
     (byPoints[job.score] ??= []).push(job);
     anyWaits ||= task.afterTaskIds.length > 0;
   }
   const jobs = NO_JOBS.concat(
-    ...Array.from(byPoints, (tied) => tied?.sort(byScore) ?? []).reverse(),
+    ...Array.from(byPoints, (tied) => tied?.sort(compareJobs) ?? []).reverse(),
   );
   const queue = anyWaits ? withAwaitedFirst(jobs) : jobs;
   queue.forEach((job, rank) => (job.rank = rank));

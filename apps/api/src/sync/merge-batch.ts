@@ -3,7 +3,7 @@ import { keyOf, type Change, type RecordKey } from "@hourfern/core/records";
 import type { Holdings, Ledger, StoredRecord } from "../store";
 import { lackOfRoom, type Refusal } from "./capacity";
 import { nextChangeTime } from "./change-time";
-import { changeIn, judge } from "./verdict";
+import { changeIn, resolveWrite } from "./verdict";
 
 export interface Merged extends Holdings {
   winners: Change[];
@@ -38,7 +38,7 @@ export function mergeBatch(
   for (const change of changes) {
     const key = keyOf(change);
     const row = current.get(key);
-    const verdict = judge(change, row, now);
+    const verdict = resolveWrite(change, row, now);
     if (verdict === "loses") lost.add(key);
     if (verdict === "loses" || verdict === "repeats") continue;
 

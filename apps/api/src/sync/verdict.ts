@@ -12,7 +12,7 @@ export function changeIn(row: StoredRecord): Change {
 }
 
 /** Puts one change to the merge rule, and gives what to store if it wins. */
-export function judge(change: Change, row: StoredRecord | undefined, now: number): Verdict {
+export function resolveWrite(change: Change, row: StoredRecord | undefined, now: number): Verdict {
   const json = JSON.stringify(change);
   if (!row) return { json, overtakenHash: null };
 

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SETTLE } from "@/lib/motion";
+import { ENTER_TIMING } from "@/lib/motion";
 import { sizes } from "@/theme";
 
 import { AboveKeyboard } from "./AboveKeyboard";
@@ -30,7 +30,7 @@ export function Backdrop({ placement, centredWidth, onDismiss, children }: Props
   const { top, bottom } = useSafeAreaInsets();
   const isFull = placement === "full";
   const shown = useSharedValue(0);
-  useEffect(() => shown.set(withTiming(1, SETTLE)), [shown]);
+  useEffect(() => shown.set(withTiming(1, ENTER_TIMING)), [shown]);
   const dimming = useAnimatedStyle(() => ({ opacity: shown.get() }));
   const rising = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - shown.get()) * RISE }],

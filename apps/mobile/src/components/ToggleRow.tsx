@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
-import { SETTLE } from "@/lib/motion";
+import { ENTER_TIMING } from "@/lib/motion";
 
 import type { IconName } from "./Icon";
 import { Row } from "./Row";
@@ -11,7 +11,7 @@ const KNOB_TRAVEL = 18;
 
 function Toggle({ isOn }: { isOn: boolean }): ReactNode {
   const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? KNOB_TRAVEL : 0, SETTLE) }],
+    transform: [{ translateX: withTiming(isOn ? KNOB_TRAVEL : 0, ENTER_TIMING) }],
   }));
   return (
     <View

@@ -2,4 +2,4 @@ import { Easing } from "react-native-reanimated";
 
 import { motionMs } from "@/theme";
 
-export const SETTLE = { duration: motionMs.enter, easing: Easing.out(Easing.cubic) };
+export const ENTER_TIMING = { duration: motionMs.enter, easing: Easing.out(Easing.cubic) };

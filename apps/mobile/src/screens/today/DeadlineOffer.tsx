@@ -14,8 +14,8 @@ export function DeadlineOffer({ records }: { records: Records }): ReactNode {
   const { engine } = useRuntime();
   const actions = useTaskActions();
   // The count takes a trial replan, for which no tap should wait.
-  const count = useDebouncedResult(records, (settled) =>
-    savableDeadlines(settled, engine.context()),
+  const count = useDebouncedResult(records, (debouncedRecords) =>
+    savableDeadlines(debouncedRecords, engine.context()),
   );
   if (!count || records.settings.protectDeadlines) return null;
   return (

@@ -23,8 +23,8 @@ function RemedyButtons({ task }: { task: Task }): ReactNode {
   const { engine } = useRuntime();
   const actions = useTaskActions();
   const records = useEngineState((state) => state.records);
-  const remedy = useDebouncedResult(records, (settled) =>
-    firstRemedy(settled, task.id, engine.context()),
+  const remedy = useDebouncedResult(records, (debouncedRecords) =>
+    firstRemedy(debouncedRecords, task.id, engine.context()),
   );
   if (remedy === undefined) return null;
   return (

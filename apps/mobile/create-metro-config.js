@@ -12,6 +12,7 @@ module.exports = (projectRoot) => {
   });
   return withNativeWind(config, {
     input: path.join(__dirname, "global.css"),
+    configPath: path.join(__dirname, "tailwind.config.js"),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   });

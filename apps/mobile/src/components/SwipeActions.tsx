@@ -9,6 +9,8 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { motionMs } from "@/theme";
+
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
@@ -18,6 +20,9 @@ const SLOP = 12;
 const COMMIT_DISTANCE = 80;
 /** A flick counts as far as it would travel in this many seconds. */
 const FLICK_S = 0.05;
+
+/** Also runs under reduced motion, because `direction` must stay set until the click has fired. */
+const RETURN_TIMING = { duration: motionMs.exit, reduceMotion: ReduceMotion.Never };
 
 const SwipingContext = createContext(false);
 
@@ -69,10 +74,8 @@ export function SwipeActions({ children, ...actions }: SwipeActionsProps): React
       if (completed && reach >= COMMIT_DISTANCE) {
         scheduleOnRN(commit, translationX > 0 ? "right" : "left");
       }
-      // The way back completes the finger's own movement, and it has to outlast the click.
-      const settle = { duration: 160, reduceMotion: ReduceMotion.Never };
       offset.set(
-        withTiming(0, settle, (finished) => {
+        withTiming(0, RETURN_TIMING, (finished) => {
           if (finished) scheduleOnRN(setDirection, null);
         }),
       );

@@ -2,7 +2,7 @@ import { emptyDevice, type LocalState } from "@hourfern/core/device";
 import { everyRecord, type Records } from "@hourfern/core/records";
 
 import { createDeviceStore } from "@/state/storage/device-store";
-import { entriesTouchedBy, entryOf } from "@/state/storage/entries";
+import { listTouchedKeys, selectEntries } from "@/state/storage/entries";
 
 import { createMemoryStorage } from "../doubles/storage";
 
@@ -13,10 +13,10 @@ export async function storedValuesOf(
 ): Promise<Map<string, string>> {
   const empty = emptyDevice(records.settings.timeZone);
   const data = { ...empty, records, local: { ...empty.local, ...local } };
-  const keys = entriesTouchedBy({ changes: everyRecord(records), local });
+  const keys = listTouchedKeys({ changes: everyRecord(records), local });
   const storage = createMemoryStorage();
   const store = createDeviceStore(storage);
   await store.load();
-  await store.save(new Map(keys.map((key) => [key, entryOf(data, key)])));
+  await store.save(selectEntries(data, keys));
   return storage.values;
 }

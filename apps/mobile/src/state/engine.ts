@@ -12,7 +12,7 @@ import type { Edited, Engine, EngineState } from "./engine-types";
 import { createHolidayCache } from "./holiday-cache";
 import { createStep, type PatchMaker, type Step, type Stepped } from "./step";
 import { NewerDataError } from "./storage/device-store";
-import { withEntries, type Entries } from "./storage/entries";
+import { toDeviceData, type Entries } from "./storage/entries";
 import { createSaver } from "./storage/saver";
 
 export type { Edited, Engine, EngineState };
@@ -63,7 +63,7 @@ export function createEngine({ storage, clock, lifecycle, newId }: EngineService
   }
 
   function rebase(stored: Entries, unsaved: readonly Step[]): void {
-    let state = { ...store.getState(), ...withEntries(empty, stored) };
+    let state = { ...store.getState(), ...toDeviceData(stored, empty) };
     const run = (step: Step, keep: boolean): void => {
       const stepped = step(state, contextFor(state));
       saver.add(stepped.patches, keep ? step : undefined);

@@ -2,7 +2,14 @@ import type { StorageService } from "@/services/storage";
 
 import type { Entries } from "./entries";
 import { MIGRATIONS, type Migration } from "./migrations";
-import { isEmpty, Pages, type Page } from "./pages";
+import {
+  collectEntries,
+  parsePage,
+  replacePages,
+  rewritePages,
+  serializePage,
+  type Pages,
+} from "./pages";
 
 const HEAD = "head";
 
@@ -25,6 +32,16 @@ export interface DeviceStore {
   save(changed: Entries): Promise<boolean>;
 }
 
+/** The changes that turn `previous` into `next`. */
+function getReplacement(previous: Entries, next: Entries): Entries {
+  const changes = new Map(next);
+  for (const [group, values] of previous) {
+    const removals = [...values.keys()].map((id) => [id, undefined] as const);
+    changes.set(group, new Map([...removals, ...(next.get(group) ?? [])]));
+  }
+  return changes;
+}
+
 export function createDeviceStore(
   storage: StorageService,
   migrations: readonly Migration[] = MIGRATIONS,
@@ -45,17 +62,15 @@ export function createDeviceStore(
     const head = stored.get(HEAD);
     stored.delete(HEAD);
     if (stored.size !== parseHead(head).pageCount) throw new Error("Stored pages are missing");
-    const pages = new Pages();
-    for (const [name, text] of stored) pages.put(name, JSON.parse(text) as Page);
+    const pages = new Map([...stored].map(([name, json]) => [name, parsePage(name, json)]));
     seen = { head, pages };
-    return migrate(pages.entries(), parseHead(head).version);
+    return migrate(collectEntries(pages), parseHead(head).version);
   }
 
   async function migrate(stored: Entries, from: number): Promise<Entries> {
     if (from === version) return stored;
-    const removals = [...stored.keys()].map((key) => [key, undefined] as const);
     const migrated = migrations.slice(from - 1).reduce((entries, step) => step(entries), stored);
-    return (await save(new Map([...removals, ...migrated]))) ? migrated : readAll();
+    return (await save(getReplacement(stored, migrated))) ? migrated : readAll();
   }
 
   async function load(): Promise<Entries | null> {
@@ -66,25 +81,29 @@ export function createDeviceStore(
     if (revision !== parseHead(seen.head).revision + 1) return readAll();
     const stored = await storage.read([HEAD, ...written]);
     if (stored.get(HEAD) !== head) return readAll();
-    for (const name of written) seen.pages.put(name, JSON.parse(stored.get(name) ?? "{}") as Page);
-    seen.head = head;
-    return seen.pages.entries();
+    const writtenPages = new Map(
+      written.map((name) => [name, parsePage(name, stored.get(name) ?? "[]")]),
+    );
+    seen = { head, pages: replacePages(seen.pages, writtenPages) };
+    return collectEntries(seen.pages);
   }
 
   async function save(changed: Entries): Promise<boolean> {
     if (!seen) throw new Error("Stored data has not been read");
-    const pages = seen.pages.rewrittenFor(changed);
+    const writtenPages = rewritePages(seen.pages, changed);
+    const pages = replacePages(seen.pages, writtenPages);
     const head = JSON.stringify({
       version,
       revision: parseHead(seen.head).revision + 1,
-      written: [...pages.keys()],
-      pageCount: seen.pages.countWith(pages),
+      written: [...writtenPages.keys()],
+      pageCount: pages.size,
     } satisfies Head);
     const values = new Map<string, string | null>([[HEAD, head]]);
-    for (const [name, page] of pages) values.set(name, isEmpty(page) ? null : JSON.stringify(page));
+    for (const [name, page] of writtenPages) {
+      values.set(name, page.length === 0 ? null : serializePage(name, page));
+    }
     if (!(await storage.write(values, { key: HEAD, value: seen.head }))) return false;
-    for (const [name, page] of pages) seen.pages.put(name, page);
-    seen.head = head;
+    seen = { head, pages };
     return true;
   }
 

@@ -1,25 +1,23 @@
 import {
-  applyPatch,
   localStateSchema,
   type DeviceData,
   type DevicePatch,
   type Unsent,
 } from "@hourfern/core/device";
-import { keyOf, lookUp, type Change, type RecordKey } from "@hourfern/core/records";
+import { keyOf, LISTED_KINDS, lookUp, type RecordKey } from "@hourfern/core/records";
 
-/** A device's data as flat entries: one per record, one per unsent change, one for local state. */
-export type Entries = Map<string, unknown>;
+/** Stored values by group and id. A group is a record kind, its unsent changes, or the local state. */
+export type Entries = Map<string, Map<string, unknown>>;
 
 const LOCAL = "local";
 const UNSENT = "unsent-";
 
-/** The part of an entry's key before the id, such as "task" or "unsent-task". */
-export function groupOf(entryKey: string): string {
-  const colon = entryKey.indexOf(":");
-  return colon < 0 ? entryKey : entryKey.slice(0, colon);
+/** In such a group an entry's id is that of its record. Elsewhere it is the entry's whole key. */
+export function isRecordList(group: string): boolean {
+  return (LISTED_KINDS as string[]).includes(group);
 }
 
-export function entriesTouchedBy({ changes, dropped, outbox, local }: DevicePatch): string[] {
+export function listTouchedKeys({ changes, dropped, outbox, local }: DevicePatch): string[] {
   return [
     ...(changes?.map(keyOf) ?? []),
     ...(dropped ?? []),
@@ -28,20 +26,35 @@ export function entriesTouchedBy({ changes, dropped, outbox, local }: DevicePatc
   ];
 }
 
-/** Undefined for an entry that is gone. */
-export function entryOf(data: DeviceData, key: string): unknown {
+function getValue(data: DeviceData, key: string): unknown {
   if (key === LOCAL) return data.local;
   if (key.startsWith(UNSENT)) return data.outbox.get(key.slice(UNSENT.length) as RecordKey);
   return lookUp(data.records, key as RecordKey)?.record;
 }
 
-export function withEntries(empty: DeviceData, entries: Entries): DeviceData {
-  const changes: Change[] = [];
+/** The entries of `data` for `keys`, with undefined for one that it no longer has. */
+export function selectEntries(data: DeviceData, keys: readonly string[]): Entries {
+  const entries: Entries = new Map();
+  for (const key of keys) {
+    const [group = key, recordId = key] = key.split(":");
+    const values = entries.get(group) ?? new Map<string, unknown>();
+    entries.set(group, values.set(isRecordList(group) ? recordId : key, getValue(data, key)));
+  }
+  return entries;
+}
+
+export function toDeviceData(entries: Entries, empty: DeviceData): DeviceData {
+  const storedRecords: Record<string, unknown> = {};
   const outbox = new Map<RecordKey, Unsent>();
-  entries.forEach((value, key) => {
-    if (key.startsWith(UNSENT)) outbox.set(key.slice(UNSENT.length) as RecordKey, value as Unsent);
-    else if (key !== LOCAL) changes.push({ kind: groupOf(key), record: value } as Change);
-  });
-  const local = localStateSchema.parse(entries.get(LOCAL) ?? {});
-  return applyPatch(empty, { changes, outbox, local });
+  for (const [group, values] of entries) {
+    if (group.startsWith(UNSENT)) {
+      for (const [key, value] of values) {
+        outbox.set(key.slice(UNSENT.length) as RecordKey, value as Unsent);
+      }
+    } else if (group !== LOCAL) {
+      storedRecords[group] = isRecordList(group) ? values : values.get(group);
+    }
+  }
+  const local = localStateSchema.parse(entries.get(LOCAL)?.get(LOCAL) ?? {});
+  return { records: { ...empty.records, ...storedRecords }, outbox, local };
 }

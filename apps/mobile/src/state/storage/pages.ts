@@ -1,77 +1,91 @@
-import { groupOf, type Entries } from "./entries";
+import { isRecordList, type Entries } from "./entries";
 
-export type Page = Record<string, unknown>;
+type Page = readonly { id: string; value: unknown }[];
 
-export function isEmpty(page: Page): boolean {
-  return Object.keys(page).length === 0;
-}
+/**
+ * Small batches of one group's entries, by names such as "task#0". A save rewrites only the pages that
+ * it touches, and a start reads hundreds of values rather than tens of thousands. One value per record
+ * would not do on iOS, which keeps all small values in one file and rewrites it for each save.
+ */
+export type Pages = Map<string, Page>;
 
 const ENTRIES_PER_PAGE = 32;
 
 /** A month of a full calendar is large, and Android can't read a value over 2 MB back. */
-function capacityOf(group: string): number {
+function getCapacity(group: string): number {
   return group.endsWith("busyMonth") ? 1 : ENTRIES_PER_PAGE;
 }
 
-/**
- * The stored entries, packed into small pages. A save rewrites only the pages that it touches, and
- * a start reads hundreds of values rather than tens of thousands. One value per record would not
- * do on iOS, which keeps all small values in one file and rewrites it for each save.
- */
-export class Pages {
-  private readonly pages = new Map<string, Page>();
-  private readonly pageOfEntry = new Map<string, string>();
-  private readonly lastPageOfGroup = new Map<string, number>();
+function getGroup(pageName: string): string {
+  return pageName.slice(0, pageName.indexOf("#"));
+}
 
-  /** Notes what a stored page now holds. */
-  put(name: string, page: Page): void {
-    for (const key of Object.keys(this.pages.get(name) ?? {})) this.pageOfEntry.delete(key);
-    for (const key of Object.keys(page)) this.pageOfEntry.set(key, name);
-    if (isEmpty(page)) this.pages.delete(name);
-    else this.pages.set(name, page);
-    const [group = "", number] = name.split("#");
-    this.lastPageOfGroup.set(group, Math.max(Number(number), this.lastPageOfGroup.get(group) ?? 0));
+/** Records are stored as an array, which parses twice as fast as an object with a key for each. */
+export function serializePage(name: string, page: Page): string {
+  return JSON.stringify(
+    isRecordList(getGroup(name))
+      ? page.map(({ value }) => value)
+      : Object.fromEntries(page.map(({ id, value }) => [id, value])),
+  );
+}
+
+export function parsePage(name: string, json: string): Page {
+  const stored = JSON.parse(json) as Record<string, { id: string }>;
+  return isRecordList(getGroup(name))
+    ? Object.values(stored).map((value) => ({ id: value.id, value }))
+    : Object.entries(stored).map(([id, value]) => ({ id, value }));
+}
+
+export function collectEntries(pages: Pages): Entries {
+  const entries: Entries = new Map();
+  for (const [name, page] of pages) {
+    const values = entries.get(getGroup(name)) ?? new Map<string, unknown>();
+    page.forEach(({ id, value }) => values.set(id, value));
+    entries.set(getGroup(name), values);
   }
+  return entries;
+}
 
-  /** How many pages there will be once `rewritten` is stored. */
-  countWith(rewritten: ReadonlyMap<string, Page>): number {
-    let count = this.pages.size;
-    for (const [name, page] of rewritten) {
-      count += Number(!isEmpty(page)) - Number(this.pages.has(name));
-    }
-    return count;
+/** `pages` with the `replacements` in, and without empty pages. */
+export function replacePages(pages: Pages, replacements: Pages): Pages {
+  const result = new Map(pages);
+  for (const [name, page] of replacements) {
+    if (page.length === 0) result.delete(name);
+    else result.set(name, page);
   }
+  return result;
+}
 
-  entries(): Entries {
-    const entries: Entries = new Map();
-    for (const page of this.pages.values()) {
-      for (const key of Object.keys(page)) entries.set(key, page[key]);
-    }
-    return entries;
+function rewriteGroup(pages: Pages, group: string, changes: ReadonlyMap<string, unknown>): Pages {
+  const rewritten: Pages = new Map();
+  const additions = new Map(changes);
+  const prefix = `${group}#`;
+  let lastIndex = 0;
+
+  pages.forEach((page, name) => {
+    if (!name.startsWith(prefix)) return;
+    lastIndex = Math.max(lastIndex, Number(name.slice(prefix.length)));
+    if (!page.some(({ id }) => changes.has(id))) return;
+    for (const { id } of page) additions.delete(id);
+    const updatedPage = page
+      .map(({ id, value }) => ({ id, value: changes.has(id) ? changes.get(id) : value }))
+      .filter(({ value }) => value !== undefined);
+    rewritten.set(name, updatedPage);
+  });
+
+  const getLastPage = (): Page =>
+    rewritten.get(prefix + lastIndex) ?? pages.get(prefix + lastIndex) ?? [];
+  for (const [id, value] of additions) {
+    if (value === undefined) continue;
+    if (getLastPage().length >= getCapacity(group)) lastIndex++;
+    rewritten.set(prefix + lastIndex, [...getLastPage(), { id, value }]);
   }
+  return rewritten;
+}
 
-  /** The pages to store for these entries, where undefined removes one. Nothing is noted yet. */
-  rewrittenFor(changed: Entries): Map<string, Page> {
-    const rewritten = new Map<string, Page>();
-    const lastPages = new Map(this.lastPageOfGroup);
-    const sizeOf = (name: string): number =>
-      Object.keys(rewritten.get(name) ?? this.pages.get(name) ?? {}).length;
-
-    const pageWithRoom = (group: string): string => {
-      let number = lastPages.get(group) ?? 0;
-      if (sizeOf(`${group}#${number}`) >= capacityOf(group)) lastPages.set(group, ++number);
-      return `${group}#${number}`;
-    };
-
-    for (const [key, value] of changed) {
-      const home = this.pageOfEntry.get(key);
-      if (home === undefined && value === undefined) continue;
-      const name = home ?? pageWithRoom(groupOf(key));
-      const page = rewritten.get(name) ?? { ...this.pages.get(name) };
-      if (value === undefined) delete page[key];
-      else page[key] = value;
-      rewritten.set(name, page);
-    }
-    return rewritten;
-  }
+/** The new content of each page that `changes` affect. The value undefined removes an entry. */
+export function rewritePages(pages: Pages, changes: Entries): Pages {
+  return new Map(
+    [...changes].flatMap(([group, values]) => [...rewriteGroup(pages, group, values)]),
+  );
 }

@@ -4,7 +4,7 @@ import { createQueue } from "@/lib/queue";
 import type { StorageService } from "@/services/storage";
 
 import { createDeviceStore } from "./device-store";
-import { entriesTouchedBy, entryOf, type Entries } from "./entries";
+import { listTouchedKeys, selectEntries, type Entries } from "./entries";
 
 interface Owner<Step> {
   current(): DeviceData;
@@ -40,7 +40,7 @@ export function createSaver<Step>(storage: StorageService, owner: Owner<Step>): 
       const data = owner.current();
       const count = unsaved.length;
       const keys = unsaved.flatMap((item) => item.keys);
-      const saved = await store.save(new Map(keys.map((key) => [key, entryOf(data, key)])));
+      const saved = await store.save(selectEntries(data, keys));
       if (saved) unsaved.splice(0, count);
       else await catchUp();
     }
@@ -48,7 +48,7 @@ export function createSaver<Step>(storage: StorageService, owner: Owner<Step>): 
 
   return {
     add(patches, step) {
-      const keys = patches.flatMap(entriesTouchedBy);
+      const keys = patches.flatMap(listTouchedKeys);
       if (keys.length > 0) unsaved.push({ keys, step });
     },
     catchUp: () => inTurn(catchUp),

@@ -13,12 +13,34 @@ html {
 }
 
 body,
+button,
 dialog,
 input {
   box-sizing: border-box;
   margin: 0;
   border: 0 solid;
   padding: 0;
+}
+
+/* The layout defaults of a View. */
+button {
+  position: relative;
+  z-index: 0;
+  display: flex;
+  flex: none;
+  flex-direction: column;
+  align-content: flex-start;
+  align-items: stretch;
+  min-width: 0;
+  min-height: 0;
+  background: none;
+  text-align: inherit;
+  cursor: pointer;
+  touch-action: manipulation;
+}
+
+button:disabled {
+  pointer-events: none;
 }
 
 html body :focus-visible {
@@ -38,4 +60,40 @@ html body :is(input, textarea):not(.border):focus-visible {
 /* Unlike `display: none`, this keeps the layout, so lists keep their row sizes and offsets. */
 [data-scene="hidden"] {
   content-visibility: hidden;
+}
+
+[data-motion="swipe"] {
+  position: relative;
+  touch-action: pan-y pinch-zoom;
+  user-select: none;
+}
+
+@keyframes fade {
+  from {
+    opacity: 0;
+  }
+}
+
+@keyframes rise {
+  from {
+    translate: 0 theme("translate.rise");
+  }
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  [data-motion="fade"] {
+    animation: fade theme("transitionDuration.enter") ease-out;
+  }
+
+  [data-motion="rise"] {
+    animation: rise theme("transitionDuration.enter") ease-out;
+  }
+
+  [data-motion="slide"] {
+    transition: translate theme("transitionDuration.enter") ease-out;
+  }
+
+  [data-motion="swipe"] {
+    transition: translate theme("transitionDuration.exit");
+  }
 }

@@ -1,6 +1,6 @@
 const path = require("node:path");
 
-const { fonts, palettes, radii, sizes, textSizes } = require("./src/theme");
+const { fonts, motionMs, palettes, radii, sizes, textSizes } = require("./src/theme");
 
 const kebab = (name) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
 const remap = (object, toEntry) => Object.fromEntries(Object.entries(object).map(toEntry));
@@ -57,6 +57,8 @@ module.exports = {
     extend: {
       fontFamily: remap(fonts, ([weight, family]) => [weight, [family, "system-ui", "sans-serif"]]),
       maxWidth: { reading: `${sizes.readingWidth}px` },
+      transitionDuration: remap(motionMs, ([name, durationMs]) => [name, `${durationMs}ms`]),
+      translate: { rise: `${sizes.riseDistance}px` },
     },
   },
   plugins: [

@@ -67,6 +67,15 @@ test("a drag that stops short neither acts nor opens the task", async ({ page })
   await expect(page.getByRole("heading", { name: "Report" })).toBeVisible();
 });
 
+test("a vertical drag on a row scrolls the page and runs no action", async ({ page }) => {
+  const tasks = Array.from({ length: 14 }, () => aTask({ durationMin: 30 }));
+  await openApp(page, { records: recordsOf({ tasks }) });
+  await swipe(blocks(page).nth(4), 130, -400);
+
+  await expect(blocks(page).first()).not.toBeInViewport();
+  await expect(page.getByText("0 of 14 done")).toBeAttached();
+});
+
 test("+15 min pushes the next block on, and Done for today can be taken back", async ({ page }) => {
   await page.emulateMedia({ reducedMotion: "no-preference" });
   await openApp(page, { records });

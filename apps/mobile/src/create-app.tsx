@@ -1,6 +1,8 @@
 import { ExpoRoot } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactElement } from "react";
 
+import { DeferredMount } from "@/components/DeferredMount";
 import { preloadAppFonts } from "@/screens/frame/use-app-fonts";
 import type { Runtime } from "@/state/runtime";
 import { RuntimeContext } from "@/state/runtime-context";
@@ -9,7 +11,7 @@ const routes = require.context("./app");
 
 /** The root component, around the runtime that an entry point built from its services. */
 export function createApp(runtime: Runtime): () => ReactElement {
-  // Reading starts while React is still mounting.
+  void preventAutoHideAsync();
   void runtime.engine.open();
   runtime.account.start();
   preloadAppFonts();
@@ -17,7 +19,10 @@ export function createApp(runtime: Runtime): () => ReactElement {
   return function App(): ReactElement {
     return (
       <RuntimeContext value={runtime}>
-        <ExpoRoot context={routes} />
+        {/* An interruptible first render lets the storage read proceed at the same time. */}
+        <DeferredMount>
+          <ExpoRoot context={routes} />
+        </DeferredMount>
       </RuntimeContext>
     );
   };

@@ -75,6 +75,8 @@ export const sizes = {
   rail: 96,
   sidebar: 216,
   detailPanel: 360,
+  /** How far a sheet or dialog moves while it enters. */
+  riseDistance: 24,
 } as const;
 
 export const motionMs = { enter: 260, exit: 160 } as const;

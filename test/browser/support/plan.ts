@@ -25,13 +25,13 @@ export async function centreOf(target: Locator): Promise<{ x: number; y: number 
   });
 }
 
-/** Drags a finger across `target`: to the right, or to the left for a negative distance. */
-export async function swipe(target: Locator, distance: number): Promise<void> {
+/** Drags a finger from the centre of `target`. Positive distances go right and down. */
+export async function swipe(target: Locator, distanceX: number, distanceY = 0): Promise<void> {
   const { x, y } = await centreOf(target);
   const input = await target.page().context().newCDPSession(target.page());
   await input.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [{ x, y }] });
   for (let step = 1; step <= 8; step++) {
-    const touchPoints = [{ x: x + (distance * step) / 8, y }];
+    const touchPoints = [{ x: x + (distanceX * step) / 8, y: y + (distanceY * step) / 8 }];
     await input.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints });
   }
   await input.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });

@@ -1,14 +1,11 @@
-import { useEffect, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ENTER_TIMING } from "@/lib/motion";
 import { sizes } from "@/theme";
 
 import { AboveKeyboard } from "./AboveKeyboard";
-
-const RISE = 24;
+import { EnteringView } from "./motion/MotionViews";
 
 const SURFACES = {
   full: "grow",
@@ -29,12 +26,6 @@ interface Props {
 export function Backdrop({ placement, centredWidth, onDismiss, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const isFull = placement === "full";
-  const shown = useSharedValue(0);
-  useEffect(() => shown.set(withTiming(1, ENTER_TIMING)), [shown]);
-  const dimming = useAnimatedStyle(() => ({ opacity: shown.get() }));
-  const rising = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - shown.get()) * RISE }],
-  }));
 
   const { gutter } = sizes;
   const { around, within } = {
@@ -58,9 +49,9 @@ export function Backdrop({ placement, centredWidth, onDismiss, children }: Props
 
   return (
     <View className="flex-1">
-      <Animated.View style={[StyleSheet.absoluteFill, dimming]}>
+      <EnteringView effect="fade" style={StyleSheet.absoluteFill}>
         <View className={`flex-1 ${isFull ? "bg-card" : "bg-scrim"}`} />
-      </Animated.View>
+      </EnteringView>
       <AboveKeyboard>
         <View
           className={`flex-1 items-center overflow-hidden ${placement === "centre" ? "justify-center" : "justify-end"}`}
@@ -72,7 +63,7 @@ export function Backdrop({ placement, centredWidth, onDismiss, children }: Props
             onPress={onDismiss}
             className="absolute inset-0 web:cursor-default"
           />
-          <Animated.View style={[size, rising]}>
+          <EnteringView effect="rise" style={size}>
             <View
               onAccessibilityEscape={onDismiss}
               className={`shrink bg-card ${SURFACES[placement]}`}
@@ -80,7 +71,7 @@ export function Backdrop({ placement, centredWidth, onDismiss, children }: Props
             >
               {children}
             </View>
-          </Animated.View>
+          </EnteringView>
         </View>
       </AboveKeyboard>
     </View>

@@ -9,7 +9,7 @@ import { AppText } from "./AppText";
 import { ContextChip, CoveredRepeatsBadge, RiskBadge } from "./Badge";
 import { BlockSwipes } from "./BlockSwipes";
 import { Button } from "./Button";
-import { useUnlessSwiping } from "./SwipeActions";
+import { useUnlessSwiping } from "./swipe/SwipeActions";
 import { TaskCard } from "./TaskCard";
 
 interface BlockProps {

@@ -4,7 +4,7 @@ import type { AccessibilityProps } from "react-native";
 
 import { useTaskActions } from "@/state/task-actions";
 
-import { SwipeActions } from "./SwipeActions";
+import { SwipeActions } from "./swipe/SwipeActions";
 
 interface BlockSwipesProps {
   entry: BlockEntry;

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, type PressableProps } from "react-native";
+import { ActivityIndicator } from "react-native";
 
 import { useColors } from "@/lib/use-colors";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
+import type { TappableProps } from "./tappable-props";
 
 const VARIANTS = {
   primary: ["border-accent bg-accent", "onAccent"],
@@ -15,7 +16,7 @@ const VARIANTS = {
   destructive: ["border-risk bg-risk", "onAccent"],
 } as const;
 
-interface Props extends Omit<PressableProps, "children"> {
+interface Props extends Omit<TappableProps, "children"> {
   label: string;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;

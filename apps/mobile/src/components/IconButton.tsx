@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import type { PressableProps } from "react-native";
 
 import type { Tone } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
+import type { TappableProps } from "./tappable-props";
 
-interface Props extends Omit<PressableProps, "children"> {
+interface Props extends Omit<TappableProps, "children"> {
   icon: IconName;
   /** What a screen reader says. */
   label: string;

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { View, type PressableProps } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
+import type { TappableProps } from "./tappable-props";
 
-interface Props extends Omit<PressableProps, "children"> {
+interface Props extends Omit<TappableProps, "children"> {
   icon?: IconName;
   label: string;
   hint?: string;

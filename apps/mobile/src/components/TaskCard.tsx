@@ -6,7 +6,7 @@ import { useOpenTask, useSelectedTaskId } from "@/lib/navigation";
 
 import { AppText } from "./AppText";
 import { Card } from "./Card";
-import { useUnlessSwiping } from "./SwipeActions";
+import { useUnlessSwiping } from "./swipe/SwipeActions";
 import { Tappable } from "./Tappable";
 import { TickCircle } from "./TickCircle";
 

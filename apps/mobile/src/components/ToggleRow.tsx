@@ -1,25 +1,20 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
-
-import { ENTER_TIMING } from "@/lib/motion";
 
 import type { IconName } from "./Icon";
+import { SlidingView } from "./motion/MotionViews";
 import { Row } from "./Row";
 
 const KNOB_TRAVEL = 18;
 
 function Toggle({ isOn }: { isOn: boolean }): ReactNode {
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? KNOB_TRAVEL : 0, ENTER_TIMING) }],
-  }));
   return (
     <View
       className={`w-[46px] items-start rounded-full p-[3px] ${isOn ? "bg-accent" : "bg-outline"}`}
     >
-      <Animated.View style={slide}>
+      <SlidingView offsetX={isOn ? KNOB_TRAVEL : 0}>
         <View className="h-[22px] w-[22px] rounded-full bg-card" />
-      </Animated.View>
+      </SlidingView>
     </View>
   );
 }

@@ -3,9 +3,9 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type ReactNode } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { OverlayHost } from "@/components/OverlayHost";
+import { GestureRoot } from "@/components/swipe/SwipeGesture";
 import { useColors } from "@/lib/use-colors";
 import { useEngineState } from "@/state/runtime-context";
 import { palettes } from "@/theme";
@@ -13,28 +13,28 @@ import { palettes } from "@/theme";
 import { RootStack } from "./RootStack";
 import { StorageProblem } from "./StorageProblem";
 import { TopNotices } from "./TopNotices";
-import { useAppFonts } from "./use-app-fonts";
+import { useIsStarted } from "./use-is-started";
 
 export function AppFrame(): ReactNode {
   const colors = useColors();
   const status = useEngineState((state) => state.status);
-  const isStarting = !useAppFonts() || status === "loading";
+  const isStarted = useIsStarted();
 
   // Here and not in a screen, because a link can open any of them first.
   useEffect(() => {
-    if (!isStarting) hideSplash();
-  }, [isStarting]);
+    if (isStarted) hideSplash();
+  }, [isStarted]);
   // The window shows through while a tablet turns.
   useEffect(() => void setBackgroundColorAsync(colors.page), [colors]);
 
-  if (isStarting) return null;
+  if (!isStarted || status === "loading") return null;
   const base = colors === palettes.dark ? DarkTheme : DefaultTheme;
   const theme = {
     ...base,
     colors: { ...base.colors, background: colors.page, primary: colors.accent },
   };
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <ThemeProvider value={theme}>
         <StatusBar style="auto" />
         {status === "ready" ? (
@@ -46,6 +46,6 @@ export function AppFrame(): ReactNode {
         )}
         <OverlayHost isRoot />
       </ThemeProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,8 +1,8 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { useLayout } from "@/lib/use-layout";
+import { useReducedMotion } from "@/lib/use-reduced-motion";
 import { useEngineState } from "@/state/runtime-context";
 
 import { OPAQUE_ROUTE_OPTIONS, StackScene } from "./StackScene";

@@ -9,7 +9,7 @@ import { BlockBadges } from "@/components/BlockRow";
 import { BlockSwipes } from "@/components/BlockSwipes";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { useUnlessSwiping } from "@/components/SwipeActions";
+import { useUnlessSwiping } from "@/components/swipe/SwipeActions";
 import { Tappable } from "@/components/Tappable";
 import { useOpenTask } from "@/lib/navigation";
 import { datedLabel } from "@/lib/task-labels";

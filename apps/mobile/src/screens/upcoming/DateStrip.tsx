@@ -2,7 +2,6 @@ import type { DayAgenda } from "@hourfern/core/agenda";
 import { weekdayOf, type IsoDate } from "@hourfern/core/time";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
@@ -11,6 +10,7 @@ import { RadioGroup } from "@/components/RadioGroup";
 import { Tappable } from "@/components/Tappable";
 import { dayOffName, dayOfMonth, loadText } from "@/lib/day-text";
 import { useFormat } from "@/lib/use-format";
+import { useReducedMotion } from "@/lib/use-reduced-motion";
 
 interface DateCellProps {
   day: DayAgenda;

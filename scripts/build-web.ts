@@ -46,8 +46,7 @@ async function writeCompressed(file: string): Promise<void> {
 
 execFileSync(process.execPath, [EXPO_CLI, "export", "--platform", "web"], {
   cwd: APP,
-  // Together these two enable Expo's tree shaking.
-  env: { ...EXPO_ENV, EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1", EXPO_UNSTABLE_TREE_SHAKING: "1" },
+  env: EXPO_ENV,
   stdio: ["ignore", "ignore", "inherit"],
 });
 await writeServiceWorker();

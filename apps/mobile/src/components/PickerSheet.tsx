@@ -1,5 +1,4 @@
 import { foldText } from "@hourfern/core/search";
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement, type ReactNode } from "react";
 
 import { useLayout } from "@/lib/use-layout";
@@ -7,6 +6,7 @@ import { sizes } from "@/theme";
 
 import { EmptyState } from "./EmptyState";
 import { Icon } from "./Icon";
+import { VirtualList } from "./list/VirtualList";
 import { Row } from "./Row";
 import { SearchField } from "./SearchField";
 import { Sheet } from "./Sheet";
@@ -86,6 +86,10 @@ export function PickerSheet({
   const [query, setQuery] = useState("");
   // On a phone the keyboard would hide the list before it has been seen.
   const hasRoomToType = useLayout() !== "phone";
+  const matches = matching(options, query);
+  const emptyState = (options.length === 0 && placeholder) || (
+    <EmptyState icon="search-outline" title="Nothing found" message="Try another spelling." />
+  );
   return (
     <Sheet scroll={false} {...sheet}>
       <SearchField
@@ -95,23 +99,12 @@ export function PickerSheet({
         autoFocus={hasRoomToType}
         className="mx-[16px]"
       />
-      <FlashList
-        data={matching(options, query)}
-        extraData={selected}
-        keyExtractor={({ value }) => value}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom: sizes.gutter }}
-        ListEmptyComponent={
-          (options.length === 0 && placeholder) || (
-            <EmptyState
-              icon="search-outline"
-              title="Nothing found"
-              message="Try another spelling."
-            />
-          )
-        }
-        renderItem={({ item }) => (
+      <VirtualList
+        items={matches}
+        getKey={({ value }) => value}
+        header={matches.length === 0 ? emptyState : undefined}
+        paddingBottom={sizes.gutter}
+        renderItem={(item) => (
           <OptionRow
             option={item}
             isSelected={selected.includes(item.value)}

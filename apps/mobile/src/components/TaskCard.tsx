@@ -44,7 +44,13 @@ export function TaskCard({
       highlighted={selected}
       className={`min-h-[68px] flex-row items-center border-l-4 ${STRIPES[task.context]}`}
     >
-      <TickCircle checked={checked} label={tickLabel} onPress={unlessSwiping(onTick)} />
+      {/* Without the key, a reused list row would keep a screen reader's focus on another task's tick. */}
+      <TickCircle
+        key={task.id}
+        checked={checked}
+        label={tickLabel}
+        onPress={unlessSwiping(onTick)}
+      />
       <Tappable
         {...accessibility}
         onPress={unlessSwiping(() => openTask(task.id))}

@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 
 import { AppText } from "@/components/AppText";
+import { VirtualList } from "@/components/list/VirtualList";
 
 import { LineRow, type ChosenLine } from "./LineRow";
 
@@ -14,12 +14,11 @@ export function LineList({ lines, onChange }: Props): ReactNode {
   const replace = (changed: ChosenLine): void =>
     onChange(lines.map((item) => (item.line === changed.line ? changed : item)));
   return (
-    <FlashList
-      data={lines}
-      keyExtractor={({ line }) => String(line)}
-      renderItem={({ item }) => <LineRow item={item} onChange={replace} />}
-      contentContainerStyle={{ paddingHorizontal: 16 }}
-      ListHeaderComponent={
+    <VirtualList
+      items={lines}
+      getKey={({ line }) => String(line)}
+      renderItem={(item) => <LineRow item={item} onChange={replace} />}
+      header={
         <AppText variant="label" tone="quiet" className="pb-2">
           Untick what should stay out. Tap Work or Private to switch.
         </AppText>

@@ -1,16 +1,17 @@
 import type { KeyedTask, SkippedItem } from "@hourfern/core/imports";
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/Button";
+import { VirtualList } from "@/components/list/VirtualList";
 import { Notice } from "@/components/Notice";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Row } from "@/components/Row";
 import { RowGroup } from "@/components/RowGroup";
-import { LIST_PADDING, Screen } from "@/components/Screen";
+import { Screen } from "@/components/Screen";
 import { Segments } from "@/components/Segments";
 import { countOf } from "@/lib/labels";
+import { runAfterPaint } from "@/lib/run-after-paint";
 import type { Edited } from "@/state/engine";
 
 import { ColumnsRow } from "./ColumnsRow";
@@ -37,7 +38,7 @@ export function PreviewStep({ pending, onAdded, onCancel }: Props): ReactNode {
   function add(): void {
     setIsAdding(true);
     // Thousands of tasks take a moment, so the button gets to show its spinner first.
-    requestAnimationFrame(() => setTimeout(() => onAdded(pending.add(tasks, defaults)), 0));
+    runAfterPaint(() => onAdded(pending.add(tasks, defaults)));
   }
 
   const header = (
@@ -107,14 +108,12 @@ export function PreviewStep({ pending, onAdded, onCancel }: Props): ReactNode {
         </>
       }
     >
-      <FlashList<KeyedTask | SkippedItem>
-        data={preview[list]}
-        extraData={defaults}
-        getItemType={() => list}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ ...LIST_PADDING, paddingBottom: 0 }}
-        ListHeaderComponent={header}
-        renderItem={({ item }) =>
+      <VirtualList<KeyedTask | SkippedItem>
+        items={preview[list]}
+        getKey={(_item, index) => String(index)}
+        getType={() => list}
+        header={header}
+        renderItem={(item) =>
           "draft" in item ? (
             <IncomingCard task={item} defaults={defaults} />
           ) : (

@@ -1,8 +1,9 @@
 import { listTasks, searchTasks } from "@hourfern/core/task-list";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
+import type { VirtualListHandle } from "@/components/list/virtual-list-props";
+import { VirtualList } from "@/components/list/VirtualList";
 import { LIST_PADDING } from "@/components/Screen";
 import { ScrollBody } from "@/components/ScrollBody";
 import { SectionHeading } from "@/components/SectionHeading";
@@ -13,7 +14,7 @@ import { NoTasks } from "./NoTasks";
 import { withHeadings, type ListItem } from "./sections";
 import { TaskRow } from "./TaskRow";
 
-function renderItem({ item }: { item: ListItem }): ReactElement {
+function renderItem(item: ListItem): ReactElement {
   if ("heading" in item)
     return <SectionHeading title={item.heading} count={item.count} className="pb-1 pt-2" />;
   return (
@@ -30,8 +31,8 @@ export function TaskList(choice: ListChoice): ReactNode {
   const found = searchTasks(listed, query);
   const isSettled = filter === "done" || filter === "archived";
 
-  const list = useRef<FlashListRef<ListItem>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter, query]);
+  const listRef = useRef<VirtualListHandle>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [query]);
 
   if (found.length === 0) {
     return (
@@ -41,15 +42,15 @@ export function TaskList(choice: ListChoice): ReactNode {
     );
   }
   return (
-    <FlashList
-      ref={list}
-      data={isSettled ? found : withHeadings(found, outlook.today)}
+    <VirtualList<ListItem>
+      // A new list starts at the top. The old one would first render the rows at its scroll offset.
+      key={filter}
+      ref={listRef}
+      items={isSettled ? found : withHeadings(found, outlook.today)}
+      getKey={(item) => ("heading" in item ? item.heading : item.task.id)}
+      getType={(item) => ("heading" in item ? "heading" : "task")}
       renderItem={renderItem}
-      keyExtractor={(item) => ("heading" in item ? item.heading : item.task.id)}
-      getItemType={(item) => ("heading" in item ? "heading" : "task")}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={LIST_PADDING}
+      paddingBottom={LIST_PADDING.paddingBottom}
     />
   );
 }

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactElement, Ref } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AgendaRow } from "@/components/AgendaRow";
+import type { VirtualListProps } from "@/components/list/virtual-list-props";
+import { VirtualList } from "@/components/list/VirtualList";
 import { LIST_PADDING } from "@/components/Screen";
 import { SectionHeading } from "@/components/SectionHeading";
 
@@ -23,28 +24,21 @@ function contentOf(item: Item): ReactElement {
   }
 }
 
-interface ItemListProps extends Omit<FlashListProps<Item>, "renderItem"> {
-  data: readonly Item[];
-  ref?: Ref<FlashListRef<Item>>;
-}
+type ItemListProps = Omit<VirtualListProps<Item>, "getKey" | "renderItem">;
 
 export function ItemList(props: ItemListProps): ReactElement {
   // Scrolling to a row ignores the list's own padding, so the last row carries it.
-  const { paddingBottom, ...sides } = LIST_PADDING;
-  const lastKey = props.data.at(-1)?.key;
+  const { paddingBottom } = LIST_PADDING;
+  const lastKey = props.items.at(-1)?.key;
   return (
-    <FlashList
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      renderItem={({ item }) => (
+    <VirtualList
+      getKey={(item) => item.key}
+      getType={(item) => item.type}
+      renderItem={(item) => (
         <View className="pb-2.5" style={item.key === lastKey && { paddingBottom }}>
           {contentOf(item)}
         </View>
       )}
-      contentContainerStyle={sides}
-      // Left on, the list would follow a row that Not now sends to another day.
-      maintainVisibleContentPosition={{ disabled: true }}
-      tabIndex={0}
       {...props}
     />
   );

@@ -37,7 +37,7 @@ export function UpcomingList({
       floating={<AddButton />}
     >
       <DateStrip days={days} selected={section} onSelect={goTo} />
-      <ItemList data={items} {...listProps} />
+      <ItemList items={items} {...listProps} />
     </Screen>
   );
 }

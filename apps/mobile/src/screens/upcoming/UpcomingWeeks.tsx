@@ -52,7 +52,7 @@ export function UpcomingWeeks({
     >
       {page === UNSCHEDULED ? (
         <View className="w-full max-w-reading flex-1">
-          <ItemList data={unscheduledItems(view)} />
+          <ItemList items={unscheduledItems(view)} />
         </View>
       ) : (
         <WeekTimeline

@@ -1,6 +1,7 @@
-import type { FlashListRef } from "@shopify/flash-list";
 import { router, useLocalSearchParams } from "expo-router";
 import { useEffect, useRef, useState, type ComponentProps } from "react";
+
+import type { VirtualListHandle } from "@/components/list/virtual-list-props";
 
 import type { ItemList } from "./ItemList";
 import type { Item } from "./items";
@@ -9,19 +10,17 @@ interface SectionScroll {
   /** The section last gone to while it is on screen, and otherwise the topmost one. */
   section: string;
   goTo: (section: string) => void;
-  listProps: Omit<ComponentProps<typeof ItemList>, "data">;
+  listProps: Omit<ComponentProps<typeof ItemList>, "items">;
 }
 
-const MOSTLY_VISIBLE = { itemVisiblePercentThreshold: 60, minimumViewTime: 0 };
-
-function scrollTo(list: FlashListRef<Item> | null, items: readonly Item[], section: string): void {
+function scrollTo(list: VirtualListHandle | null, items: readonly Item[], section: string): void {
   const index = items.findIndex((item) => item.section === section);
-  if (index >= 0) void list?.scrollToIndex({ index, animated: false });
+  if (index >= 0) list?.scrollToIndex(index);
 }
 
 /** Ties a list to its sections, and to a link such as `/upcoming?show=unscheduled`. */
 export function useSectionScroll(items: readonly Item[], first: string): SectionScroll {
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<VirtualListHandle>(null);
   const [loaded, setLoaded] = useState(false);
   const [shown, setShown] = useState({ section: first, chosen: false });
   const { show } = useLocalSearchParams<{ show?: string }>();
@@ -41,9 +40,8 @@ export function useSectionScroll(items: readonly Item[], first: string): Section
     listProps: {
       ref: list,
       onLoad: () => setLoaded(true),
-      viewabilityConfig: MOSTLY_VISIBLE,
-      onViewableItemsChanged: ({ viewableItems }) => {
-        const sections = viewableItems.map(({ item }) => item.section);
+      onVisibleItemsChange: (visibleItems) => {
+        const sections = visibleItems.map((item) => item.section);
         setShown((before) => {
           const top = sections[0] ?? before.section;
           const stays = before.chosen ? sections.includes(before.section) : top === before.section;

@@ -24,6 +24,20 @@ const PLAN = [
 const button = (page: Page, name: string): Locator =>
   page.getByRole("button", { name, exact: true });
 
+test("the first frame with a heading already has the plan", async ({ page }) => {
+  await page.addInitScript(() => {
+    const observer = new MutationObserver(() => {
+      if (!document.querySelector("h1")) return;
+      observer.disconnect();
+      document.body.dataset.firstText = document.body.textContent;
+    });
+    observer.observe(document, { childList: true, subtree: true });
+  });
+  await openApp(page, { records });
+
+  await expect(page.locator("body")).toHaveAttribute("data-first-text", /Invoice/);
+});
+
 test("swiping right finishes the whole task, and Undo brings its parts back", async ({ page }) => {
   await openApp(page, { records });
   await swipe(block(page, "Part 1 of 2"), 130);

@@ -17,7 +17,6 @@ Object.assign(jest.requireMock("react-native-reanimated"), {
 /** Renders the whole app at a route, as a phone would, on test doubles. */
 export async function renderApp(options: DeviceOptions & { path?: string } = {}): Promise<Device> {
   const device = await openDevice(options);
-  device.account.start();
   function Provider({ children }: PropsWithChildren): ReactElement {
     return <RuntimeContext value={device}>{children}</RuntimeContext>;
   }

@@ -1,5 +1,5 @@
 import { Platform } from "react-native";
-import { z } from "zod";
 
 // The server's Content Security Policy forbids `new Function`, which zod tries for its first schema.
-z.config({ jitless: Platform.OS === "web" });
+// zod reads this global when it loads. `z.config` would load it before the first screen.
+Object.assign(globalThis, { __zod_globalConfig: { jitless: Platform.OS === "web" } });

@@ -5,7 +5,6 @@ import type { fetch as expoFetch } from "expo/fetch";
 import type { BackendService } from "@/services/backend";
 
 const CALL_TIMEOUT_MS = 10_000;
-const SILENCE_MS = 2 * HEARTBEAT_MS;
 
 /** The backend's calls over a `fetch` that can stream. */
 export function createHttp(fetch: typeof expoFetch): Pick<BackendService, "send" | "listen"> {
@@ -24,9 +23,10 @@ export function createHttp(fetch: typeof expoFetch): Pick<BackendService, "send"
     },
 
     listen({ url, ...request }, { onEvent, onEnd }) {
+      const idleTimeoutMs = 2 * HEARTBEAT_MS;
       const stream = new AbortController();
       const hangUp = (): void => stream.abort();
-      let watchdog = setTimeout(hangUp, SILENCE_MS);
+      let watchdog = setTimeout(hangUp, idleTimeoutMs);
       let stopped = false;
 
       async function follow(): Promise<void> {
@@ -41,7 +41,7 @@ export function createHttp(fetch: typeof expoFetch): Pick<BackendService, "send"
           chunk = await reader.read()
         ) {
           clearTimeout(watchdog);
-          watchdog = setTimeout(hangUp, SILENCE_MS);
+          watchdog = setTimeout(hangUp, idleTimeoutMs);
           parser.feed(decoder.decode(chunk.value, { stream: true }));
         }
       }

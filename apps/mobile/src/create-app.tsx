@@ -13,7 +13,6 @@ const routes = require.context("./app");
 export function createApp(runtime: Runtime): () => ReactElement {
   void preventAutoHideAsync();
   void runtime.engine.open();
-  runtime.account.start();
   preloadAppFonts();
 
   return function App(): ReactElement {

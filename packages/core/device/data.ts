@@ -1,5 +1,5 @@
 import { emptyRecords, withChanges, type Change, type RecordKey, type Records } from "../records";
-import { localStateSchema, type LocalState } from "./local-state";
+import { createLocalState, type LocalState } from "./local-state";
 
 /** A record that waits to be sent. What goes out is its current version, so edits coalesce. */
 export interface Unsent {
@@ -31,7 +31,7 @@ export interface DevicePatch {
 }
 
 export function emptyDevice(timeZone: string): DeviceData {
-  return { records: emptyRecords(timeZone), outbox: new Map(), local: localStateSchema.parse({}) };
+  return { records: emptyRecords(timeZone), outbox: new Map(), local: createLocalState() };
 }
 
 export function applyPatch(data: DeviceData, patch: DevicePatch): DeviceData {

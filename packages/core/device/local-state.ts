@@ -1,20 +1,33 @@
-import { z } from "zod";
-
-import { syncMetaSchema } from "./sync-meta";
+import { DEFAULT_SYNC_META, type SyncMeta } from "./sync-meta";
 
 /** What a device remembers for itself. None of it is synced or exported. */
-export const localStateSchema = z.object({
-  sync: syncMetaSchema.prefault({}),
+export interface LocalState {
+  sync: SyncMeta;
   /** The device zone for which a switch was last offered. */
-  zoneOffered: z.string().nullable().default(null),
-  askedForReminders: z.boolean().default(false),
-  shortcutsOn: z.boolean().default(true),
+  zoneOffered: string | null;
+  askedForReminders: boolean;
+  shortcutsOn: boolean;
   /** The id of this phone's DeviceEndpoint. */
-  endpointId: z.string().nullable().default(null),
+  endpointId: string | null;
   /** The phone's calendars that count as busy: the phone's id for each, and our Calendar's id. */
-  phoneCalendars: z.record(z.string(), z.string()).default({}),
+  phoneCalendars: Record<string, string>;
   /** The titles of this phone's events by their times, which other devices see only as busy. */
-  phoneEventTitles: z.record(z.string(), z.string()).default({}),
-  sharesCalendarTitles: z.boolean().default(false),
-});
-export type LocalState = z.infer<typeof localStateSchema>;
+  phoneEventTitles: Record<string, string>;
+  sharesCalendarTitles: boolean;
+}
+
+const DEFAULT_LOCAL_STATE: LocalState = {
+  sync: DEFAULT_SYNC_META,
+  zoneOffered: null,
+  askedForReminders: false,
+  shortcutsOn: true,
+  endpointId: null,
+  phoneCalendars: {},
+  phoneEventTitles: {},
+  sharesCalendarTitles: false,
+};
+
+/** Gives each field that `stored` lacks its default. */
+export function createLocalState(stored: Partial<LocalState> = {}): LocalState {
+  return { ...DEFAULT_LOCAL_STATE, ...stored, sync: { ...DEFAULT_SYNC_META, ...stored.sync } };
+}

@@ -1,5 +1,19 @@
-export * from "./blocked-dates";
+export {
+  blockDates,
+  blockedRanges,
+  blockedRangeSchema,
+  unblockDates,
+  type BlockedRange,
+  type BlockedRangeDraft,
+} from "./blocked-dates";
 export * from "./onboarding";
 export * from "./week";
-export * from "./window-edits";
+export {
+  crossesMidnight,
+  OverlapError,
+  removeWindows,
+  saveWindows,
+  windowDraftSchema,
+  type WindowDraft,
+} from "./window-edits";
 export * from "./zone-offer";

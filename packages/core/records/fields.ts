@@ -1,9 +1,7 @@
 import { z } from "zod";
 
 import { toInstant } from "../time";
-
-export const CONTEXTS = ["work", "private"] as const;
-export type Context = (typeof CONTEXTS)[number];
+import { CONTEXTS } from "./enums";
 
 export const contextField = z.enum(CONTEXTS, "Context must be work or private");
 
@@ -65,6 +63,3 @@ export const listedFields = {
   ...ownedFields,
   deleted: z.boolean("deleted must be true or false").default(false),
 };
-
-/** What a new record holds until saving it gives it an owner and a stamp. */
-export const UNSTAMPED = { userId: null, updatedAt: toInstant(0) } as const;

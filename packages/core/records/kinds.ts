@@ -1,43 +1,27 @@
 import type { z } from "zod";
 
-import { blockedDateSchema } from "./blocked-date";
-import { appointmentSchema, busyMonthSchema, calendarSchema } from "./busy";
-import { deviceEndpointSchema } from "./device-endpoint";
-import { planBlockSchema, planSchema } from "./plan";
-import { seriesSchema } from "./series";
-import { settingsSchema } from "./settings";
-import { taskSchema } from "./task";
-import { timeWindowSchema } from "./time-window";
-
-/** Every kind of record that is stored and synced. */
-export const RECORD_SCHEMAS = {
-  settings: settingsSchema,
-  plan: planSchema,
-  timeWindow: timeWindowSchema,
-  blockedDate: blockedDateSchema,
-  task: taskSchema,
-  /** Done, missed and released blocks. Planned ones are in `plan`. */
-  planBlock: planBlockSchema,
-  series: seriesSchema,
-  appointment: appointmentSchema,
-  calendar: calendarSchema,
-  busyMonth: busyMonthSchema,
-  deviceEndpoint: deviceEndpointSchema,
-};
-
-export type Kind = keyof typeof RECORD_SCHEMAS;
-export type RecordOf<K extends Kind> = z.infer<(typeof RECORD_SCHEMAS)[K]>;
+import type { RECORD_SCHEMAS } from "./schemas";
 
 /** A user has exactly one record of these kinds, and it has no id. */
-export type SingleKind = "settings" | "plan";
-export type ListedKind = Exclude<Kind, SingleKind>;
+const SINGLE_KINDS = ["settings", "plan"] as const;
+export const LISTED_KINDS = [
+  "timeWindow",
+  "blockedDate",
+  "task",
+  "planBlock",
+  "series",
+  "appointment",
+  "calendar",
+  "busyMonth",
+  "deviceEndpoint",
+] as const;
+/** Every kind of record that is stored and synced. */
+export const KINDS = [...SINGLE_KINDS, ...LISTED_KINDS] as const;
 
-function isSingleKind(kind: Kind): kind is SingleKind {
-  return kind === "settings" || kind === "plan";
-}
-
-export const KINDS = Object.keys(RECORD_SCHEMAS) as Kind[];
-export const LISTED_KINDS = KINDS.filter((kind): kind is ListedKind => !isSingleKind(kind));
+export type SingleKind = (typeof SINGLE_KINDS)[number];
+export type ListedKind = (typeof LISTED_KINDS)[number];
+export type Kind = SingleKind | ListedKind;
+export type RecordOf<K extends Kind> = z.infer<(typeof RECORD_SCHEMAS)[K]>;
 
 /** A new version of one record. */
 export type Change<K extends Kind = Kind> = { [P in K]: { kind: P; record: RecordOf<P> } }[K];

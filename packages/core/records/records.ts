@@ -1,4 +1,4 @@
-import { UNSTAMPED } from "./fields";
+import { defaultSettings, UNSTAMPED } from "./defaults";
 import {
   LISTED_KINDS,
   type Change,
@@ -7,7 +7,6 @@ import {
   type RecordOf,
   type SingleKind,
 } from "./kinds";
-import { defaultSettings } from "./settings";
 
 type Lists = { readonly [K in ListedKind]: ReadonlyMap<string, RecordOf<K>> };
 

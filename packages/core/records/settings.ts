@@ -1,7 +1,8 @@
 import { z } from "zod";
 
 import { isTimeZone } from "../time";
-import { instantField, ownedFields, textField, UNSTAMPED, wholeNumberField } from "./fields";
+import { OPTIONAL_SETTINGS_DEFAULTS as DEFAULTS } from "./defaults";
+import { instantField, ownedFields, textField, wholeNumberField } from "./fields";
 
 export const REMINDER_LEADS_MIN = [0, 5, 10, 15, 30] as const;
 
@@ -23,25 +24,15 @@ export const settingsSchema = z.object({
   skipHolidays: z.boolean(),
   onboarded: z.boolean(),
   /** A state of the holiday country, such as "BY". */
-  holidayRegion: textField("Holiday region", 16).nullable().default(null),
-  morningSummary: z.boolean().default(false),
-  protectDeadlines: z.boolean().default(false),
-  breakMin: wholeNumberField("Break", 0, 120).default(0),
-  appointmentMarginMin: wholeNumberField("Margin", 0, 120).default(0),
-  dailyWorkLimitMin: wholeNumberField("Daily limit", 30, 1440).nullable().default(null),
+  holidayRegion: textField("Holiday region", 16).nullable().default(DEFAULTS.holidayRegion),
+  morningSummary: z.boolean().default(DEFAULTS.morningSummary),
+  protectDeadlines: z.boolean().default(DEFAULTS.protectDeadlines),
+  breakMin: wholeNumberField("Break", 0, 120).default(DEFAULTS.breakMin),
+  appointmentMarginMin: wholeNumberField("Margin", 0, 120).default(DEFAULTS.appointmentMarginMin),
+  dailyWorkLimitMin: wholeNumberField("Daily limit", 30, 1440)
+    .nullable()
+    .default(DEFAULTS.dailyWorkLimitMin),
   /** Set by "Done for today". No work block is planned before this instant. */
-  workPausedUntil: instantField("workPausedUntil").nullable().default(null),
+  workPausedUntil: instantField("workPausedUntil").nullable().default(DEFAULTS.workPausedUntil),
 });
 export type Settings = z.infer<typeof settingsSchema>;
-
-export function defaultSettings(timeZone: string): Settings {
-  return settingsSchema.parse({
-    ...UNSTAMPED,
-    timeZone,
-    reminderLeadMin: 10,
-    notificationsOn: true,
-    holidayCountry: null,
-    skipHolidays: false,
-    onboarded: false,
-  });
-}

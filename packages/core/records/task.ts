@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { PRIORITIES } from "./enums";
 import {
   contextField,
   dateField,
@@ -8,13 +9,9 @@ import {
   listedFields,
   textField,
   titleField,
-  UNSTAMPED,
   wholeNumberField,
 } from "./fields";
 import { repeatRuleSchema } from "./repeat-rule";
-
-export const PRIORITIES = ["low", "medium", "high"] as const;
-export type Priority = (typeof PRIORITIES)[number];
 
 export const DURATION_STEP_MIN = 5;
 export const MAX_DURATION_MIN = 480;
@@ -67,20 +64,6 @@ export const taskSchema = z.object({
   importKey: textField("importKey", 64).nullable().default(null),
 });
 export type Task = z.infer<typeof taskSchema>;
-
-/** The task as the user left it, without what each device works out for itself. */
-export function asEntered(task: Task): Task {
-  const status = task.lapsed && task.status === "archived" ? "open" : task.status;
-  return { ...task, status, atRisk: false, rescheduleCount: 0, covers: 1, lapsed: false };
-}
-
-/**
- * An instance of a repeat that the user has not touched. Every device makes these for itself and
- * none is synced. They carry no stamp, so they lose to any version that a user saved.
- */
-export function isGenerated(task: Task): boolean {
-  return task.seriesId !== null && task.updatedAt === UNSTAMPED.updatedAt;
-}
 
 /** A task as the editor, quick add and the importers hand it in. */
 export const taskDraftSchema = z.object({

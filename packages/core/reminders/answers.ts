@@ -10,7 +10,7 @@ import {
 } from "../records";
 import { finishBlock, releaseBlock } from "../tasks";
 import { dateAt, toInstant } from "../time";
-import type { ShownBlock } from "./shown-block";
+import type { ShownBlock } from "./shown-block-schema";
 
 // An answer from a reminder or a widget can come late, and twice. Where it has nothing left to do,
 // these edits change nothing.

@@ -9,3 +9,4 @@ export {
   type ReminderBlock,
 } from "./reminder";
 export * from "./shown-block";
+export { shownBlockSchema, type ShownBlock } from "./shown-block-schema";

@@ -1,6 +1,6 @@
 import { derivedId } from "../records";
 import { formatDuration, MINUTE_MS, type IsoDate } from "../time";
-import { shownBlockSchema, type ShownBlock } from "./shown-block";
+import { shownBlockSchema, type ShownBlock } from "./shown-block-schema";
 
 /** A planned block with the words that its reminder needs. */
 export interface ReminderBlock extends ShownBlock {

@@ -13,12 +13,14 @@ import { palettes } from "@/theme";
 import { RootStack } from "./RootStack";
 import { StorageProblem } from "./StorageProblem";
 import { TopNotices } from "./TopNotices";
+import { useDeferredStartup } from "./use-deferred-startup";
 import { useIsStarted } from "./use-is-started";
 
 export function AppFrame(): ReactNode {
   const colors = useColors();
   const status = useEngineState((state) => state.status);
   const isStarted = useIsStarted();
+  useDeferredStartup(isStarted);
 
   // Here and not in a screen, because a link can open any of them first.
   useEffect(() => {

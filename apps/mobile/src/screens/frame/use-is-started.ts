@@ -1,6 +1,6 @@
-import { startTransition, useDeferredValue, useEffect, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 
-import { useEngineState } from "@/state/runtime-context";
+import { useRuntime } from "@/state/runtime-context";
 
 import { useAppFonts } from "./use-app-fonts";
 
@@ -9,13 +9,13 @@ import { useAppFonts } from "./use-app-fonts";
  * `DeferredMount` mounts at once, so the first screen appears whole.
  */
 export function useIsStarted(): boolean {
+  const { engine } = useRuntime();
   const areFontsReady = useAppFonts();
-  const isDataRead = useEngineState(({ status }) => status !== "loading");
 
-  // If navigators mount in the router's first commit, its first history entry lacks their state,
-  // and the browser's Back then remounts every screen.
-  const [isRouterMounted, setRouterMounted] = useState(false);
-  useEffect(() => startTransition(() => setRouterMounted(true)), []);
+  // False at first even for an open `engine`. If navigators mount in the router's first commit, its
+  // first history entry lacks their state, and the browser's Back then remounts every screen.
+  const [isDataRead, setDataRead] = useState(false);
+  useEffect(() => void engine.open().then(() => setDataRead(true)), [engine]);
 
-  return useDeferredValue(isRouterMounted && areFontsReady && isDataRead);
+  return useDeferredValue(areFontsReady && isDataRead);
 }

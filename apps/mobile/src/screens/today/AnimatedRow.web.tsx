@@ -1,7 +1,6 @@
 // Reanimated's web layout transitions insert one stylesheet rule per row, and each insertion makes
 // the browser recalculate all styles. Inline CSS transitions need no rule.
 import type { PropsWithChildren, ReactElement } from "react";
-import { View } from "react-native";
 
 import { motionMs } from "@/theme";
 
@@ -69,5 +68,5 @@ export function AnimatedRowGroup({ children }: PropsWithChildren): ReactElement 
 }
 
 export function AnimatedRow({ children }: PropsWithChildren): ReactElement {
-  return <View>{children}</View>;
+  return <div className="flex flex-col">{children}</div>;
 }

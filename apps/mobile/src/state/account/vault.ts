@@ -1,9 +1,7 @@
-import { signedInSchema } from "@hourfern/core/contracts";
-import { z } from "zod";
-
 import type { Services } from "@/services";
 
 import { AccountError } from "./account-error";
+import { credentialSchema, type Credential } from "./credential";
 
 const PATIENCE_MS = 5_000;
 
@@ -11,10 +9,6 @@ const LOCKED = {
   code: "locked",
   message: "This device’s secure storage can’t be opened. If that lasts, sign out and in again.",
 } as const;
-
-/** A token is kept with its user and server, so it never goes out with, or to, any other. */
-const credentialSchema = signedInSchema.extend({ server: z.string().nullable() });
-export type Credential = z.infer<typeof credentialSchema>;
 
 export interface Vault {
   read(): Promise<Credential | null>;

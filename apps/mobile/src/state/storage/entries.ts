@@ -1,7 +1,8 @@
 import {
-  localStateSchema,
+  createLocalState,
   type DeviceData,
   type DevicePatch,
+  type LocalState,
   type Unsent,
 } from "@hourfern/core/device";
 import { keyOf, LISTED_KINDS, lookUp, type RecordKey } from "@hourfern/core/records";
@@ -14,7 +15,7 @@ const UNSENT = "unsent-";
 
 /** In such a group an entry's id is that of its record. Elsewhere it is the entry's whole key. */
 export function isRecordList(group: string): boolean {
-  return (LISTED_KINDS as string[]).includes(group);
+  return (LISTED_KINDS as readonly string[]).includes(group);
 }
 
 export function listTouchedKeys({ changes, dropped, outbox, local }: DevicePatch): string[] {
@@ -55,6 +56,6 @@ export function toDeviceData(entries: Entries, empty: DeviceData): DeviceData {
       storedRecords[group] = isRecordList(group) ? values : values.get(group);
     }
   }
-  const local = localStateSchema.parse(entries.get(LOCAL)?.get(LOCAL) ?? {});
+  const local = createLocalState(entries.get(LOCAL)?.get(LOCAL) as LocalState | undefined);
   return { records: { ...empty.records, ...storedRecords }, outbox, local };
 }

@@ -13,6 +13,7 @@
     <meta name="theme-color" content="#121614" media="(prefers-color-scheme: dark)" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <script src="/warm-up-intl.js" async></script>
     <style>
       html,
       body,

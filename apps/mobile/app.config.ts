@@ -87,7 +87,7 @@ const config: ExpoConfig = {
   },
   web: { output: "single", favicon: "./assets/favicon.png", lang: "en" },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     [
       "expo-splash-screen",
       {

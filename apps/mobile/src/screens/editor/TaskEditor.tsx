@@ -50,7 +50,7 @@ export function TaskEditor({ task, initial, opensOn }: Props): ReactNode {
       <EditorNotice task={task} initial={initial} form={form} saving={saving} />
       {!task && (
         <View className="-mx-3.5 -mb-3 -mt-1 flex-row flex-wrap justify-between">
-          <Button variant="plain" label="Add many" onPress={() => addMany(form.line)} />
+          <Button variant="plain" label="Add many" onPress={() => addMany(form.getLine())} />
           <Button
             variant="plain"
             label="Save and add another"

@@ -1,11 +1,14 @@
 import type { KeyboardEvent, ReactNode, Ref } from "react";
+import { useWatch } from "react-hook-form";
 import { Platform, type TextInput } from "react-native";
 
 import { BareInput } from "@/components/BareInput";
 
+import type { TaskForm } from "./use-task-form";
+
 interface Props {
   ref: Ref<TextInput>;
-  value: string;
+  control: TaskForm["control"];
   autoFocus: boolean;
   isInvalid: boolean;
   onChangeText: (text: string) => void;
@@ -13,7 +16,8 @@ interface Props {
 }
 
 /** It wraps like a paragraph, and yet Enter saves. */
-export function TitleInput({ isInvalid, onSubmit, ...input }: Props): ReactNode {
+export function TitleInput({ control, isInvalid, onSubmit, ...input }: Props): ReactNode {
+  const title = useWatch({ control, name: "title" });
   // The browser ignores `submitBehavior`.
   const submitOnEnter = (event: unknown): void => {
     const { key, nativeEvent } = event as KeyboardEvent;
@@ -24,6 +28,7 @@ export function TitleInput({ isInvalid, onSubmit, ...input }: Props): ReactNode 
   return (
     <BareInput
       multiline
+      value={title}
       variant="heading"
       aria-label="Title"
       aria-invalid={isInvalid}

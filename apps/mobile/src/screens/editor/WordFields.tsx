@@ -27,7 +27,7 @@ export function WordFields({ form, titleRef, isNew, onSubmit, onList }: Props): 
     <View className="gap-0.5">
       <TitleInput
         ref={titleRef}
-        value={form.line}
+        control={form.control}
         autoFocus={isNew}
         isInvalid={Boolean(errors.title)}
         onChangeText={changeTitle}

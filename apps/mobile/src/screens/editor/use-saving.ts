@@ -53,7 +53,7 @@ export function useSaving(
   const apply = (edit: Edit): string | null => {
     const edited = attempt(() => engine.edit(edit));
     if (edited instanceof InputError) {
-      setRefused({ draft: form.draft, message: edited.message });
+      setRefused({ draft: form.getDraft(), message: edited.message });
       return null;
     }
     const landing = landingOf(engine.store.getState(), task?.id ?? savedTaskId(edited.changes));

@@ -2,19 +2,23 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ParsedLine, Phrase } from "@hourfern/core/capture";
 import { taskDraftSchema, type TaskDraft } from "@hourfern/core/records";
 import { dequal } from "dequal";
-import { useState } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { startTransition, useState } from "react";
+import { useForm, type Control } from "react-hook-form";
 import type { z } from "zod";
 
 import { useLineReader } from "./use-line-reader";
 
+type FormValues = z.input<typeof taskDraftSchema>;
+
 export interface TaskForm {
+  control: Control<FormValues, unknown, TaskDraft>;
   /** The title as typed. */
-  line: string;
+  getLine: () => string;
   /** What quick add took from the line. */
   phrases: readonly Phrase[];
-  /** The fields, with those phrases filled in. */
+  /** The fields, with those phrases filled in. It can lag behind the typing, unlike `getDraft`. */
   draft: TaskDraft;
+  getDraft: () => TaskDraft;
   isDirty: boolean;
   errors: Partial<Record<keyof TaskDraft, string>>;
   set: (fields: Partial<TaskDraft>) => void;
@@ -33,12 +37,13 @@ export function useTaskForm(initial: TaskDraft, hasQuickAdd: boolean): TaskForm 
   const [keptAsWords, setKeptAsWords] = useState<string[]>([]);
   const { read, readFully } = useLineReader(hasQuickAdd, keptAsWords);
   const { clearErrors, control, formState, getValues, handleSubmit, reset, setValue, trigger } =
-    useForm<z.input<typeof taskDraftSchema>, unknown, TaskDraft>({
+    useForm<FormValues, unknown, TaskDraft>({
       defaultValues: initial,
       resolver: async (values, context, options) =>
         validate(filledIn(values, await readFully(values.title)), context, options),
     });
-  const values = useWatch({ control }) as TaskDraft;
+  const [values, setValues] = useState(initial);
+  const isDirty = !dequal(values, formState.defaultValues);
   const parsed = read(values.title);
   const faults = Object.entries(formState.errors);
   const hasErrors = faults.length > 0;
@@ -52,15 +57,21 @@ export function useTaskForm(initial: TaskDraft, hasQuickAdd: boolean): TaskForm 
     for (const [name, value] of Object.entries(changes)) {
       setValue(name as keyof TaskDraft, value);
     }
+    const nextValues = getValues() as TaskDraft;
+    // Only the title input renders a keystroke at once. The first one must also set `isDirty` at once.
+    if (isDirty && "title" in fields) startTransition(() => setValues(nextValues));
+    else setValues(nextValues);
     // The title can fill any field, so all are checked again.
     if (hasErrors) void trigger();
   };
 
   return {
-    line: values.title,
+    control,
+    getLine: () => getValues("title"),
     phrases: parsed.phrases,
     draft: filledIn(values, parsed),
-    isDirty: !dequal(values, formState.defaultValues),
+    getDraft: () => filledIn(getValues() as TaskDraft, read(getValues("title"))),
+    isDirty,
     errors: Object.fromEntries(faults.map(([name, { message }]) => [name, message])),
     set,
     keepAsWords: ({ text }) => {
@@ -71,6 +82,7 @@ export function useTaskForm(initial: TaskDraft, hasQuickAdd: boolean): TaskForm 
     restart: (draft) => {
       setKeptAsWords([]);
       reset(draft);
+      setValues(draft);
     },
   };
 }

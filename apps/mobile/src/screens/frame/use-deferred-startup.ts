@@ -1,8 +1,10 @@
 import { EMPTY_TASK_DRAFT, taskDraftSchema } from "@hourfern/core/records";
 import { useEffect } from "react";
 
-import { runAfterPaint } from "@/lib/run-after-paint";
 import { useRuntime } from "@/state/runtime-context";
+
+/** A timer and not an animation frame, which a tab that was opened in the background never gets. */
+const PAINT_DELAY_MS = 100;
 
 /** Builds the schema now, so that the first tap on Add task does not wait for it. */
 function warmUpValidation(): void {
@@ -14,10 +16,14 @@ export function useDeferredStartup(isFirstScreenRendered: boolean): void {
   const { account } = useRuntime();
   useEffect(() => {
     if (!isFirstScreenRendered) return;
-    const startup = new Promise<void>(runAfterPaint).then(() => {
+    let stopSync: (() => void) | undefined;
+    const timer = setTimeout(() => {
       warmUpValidation();
-      return account.start();
-    });
-    return () => void startup.then((stopSync) => stopSync());
+      stopSync = account.start();
+    }, PAINT_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      stopSync?.();
+    };
   }, [isFirstScreenRendered, account]);
 }

@@ -1,7 +1,7 @@
 import { expect, test, type Page } from "@playwright/test";
 
 import { aTask, instant, recordsOf } from "../support/builders";
-import { openApp } from "./support/app";
+import { openApp, openTab } from "./support/app";
 
 const TASK_COUNT = 40;
 const tasks = Array.from({ length: TASK_COUNT }, (_, index) =>
@@ -30,4 +30,17 @@ test("after a tick by keyboard, Tab continues at the next row", async ({ page })
   await page.keyboard.press("Tab");
 
   await expect(getTick(page, 3)).toBeFocused();
+});
+
+test("a search in a scrolled picker shows its first match", async ({ page }) => {
+  await openTab(page, "Settings");
+  await page.getByRole("button", { name: "Time zone" }).click();
+  const firstMatch = page.getByRole("button", { name: /^Abidjan/ });
+  await firstMatch.hover();
+  await page.mouse.wheel(0, 1500);
+  await expect(firstMatch).toBeHidden();
+
+  await page.getByRole("dialog").getByRole("searchbox").fill("a");
+
+  await expect(firstMatch).toBeInViewport();
 });

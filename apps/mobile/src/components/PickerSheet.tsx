@@ -1,11 +1,12 @@
 import { foldText } from "@hourfern/core/search";
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 
 import { useLayout } from "@/lib/use-layout";
 import { sizes } from "@/theme";
 
 import { EmptyState } from "./EmptyState";
 import { Icon } from "./Icon";
+import type { VirtualListHandle } from "./list/virtual-list-props";
 import { VirtualList } from "./list/VirtualList";
 import { Row } from "./Row";
 import { SearchField } from "./SearchField";
@@ -84,6 +85,8 @@ export function PickerSheet({
   ...sheet
 }: Props): ReactNode {
   const [query, setQuery] = useState("");
+  const listRef = useRef<VirtualListHandle>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [query]);
   // On a phone the keyboard would hide the list before it has been seen.
   const hasRoomToType = useLayout() !== "phone";
   const matches = matching(options, query);
@@ -100,6 +103,7 @@ export function PickerSheet({
         className="mx-[16px]"
       />
       <VirtualList
+        ref={listRef}
         items={matches}
         getKey={({ value }) => value}
         header={matches.length === 0 ? emptyState : undefined}

@@ -1,10 +1,11 @@
+import { replan } from "@hourfern/core/planner";
 import { changeSettings } from "@hourfern/core/records";
 import { updateTask } from "@hourfern/core/tasks";
 import { createMemoryStorage } from "@test/doubles/storage";
-import { aTask, recordsOf } from "@test/support/builders";
+import { aTask, momentAt, MONDAY_10, recordsOf } from "@test/support/builders";
 import { renderApp } from "@test/support/render-app";
 import { storedValuesOf } from "@test/support/stored-values";
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 const task = aTask({ title: "Fix the bike", context: "private" });
@@ -25,6 +26,14 @@ test("storage that can't be read is tried again, and never taken for a first lau
   storage.failing.reads = false;
   fireEvent.press(screen.getByText("Try again"));
   expect(await screen.findByText("Fix the bike")).toBeOnTheScreen();
+});
+
+test("a start that leaves the plan unchanged still schedules its reminders", async () => {
+  const device = await renderApp({ records: replan(records, momentAt(MONDAY_10)).records });
+
+  await waitFor(() =>
+    expect(device.doubles.reminders.pending).toMatchObject([{ title: task.title }]),
+  );
 });
 
 test("data from a newer version asks for an update", async () => {

@@ -13,11 +13,13 @@ function warmUpValidation(): void {
 
 /** Starts the work that the first screen does not need, once that screen has been painted. */
 export function useDeferredStartup(isFirstScreenRendered: boolean): void {
-  const { account } = useRuntime();
+  const { account, reminders, widgets } = useRuntime();
   useEffect(() => {
     if (!isFirstScreenRendered) return;
     let stopSync: (() => void) | undefined;
     const timer = setTimeout(() => {
+      void reminders.refresh();
+      void widgets.refresh();
       warmUpValidation();
       stopSync = account.start();
     }, PAINT_DELAY_MS);
@@ -25,5 +27,5 @@ export function useDeferredStartup(isFirstScreenRendered: boolean): void {
       clearTimeout(timer);
       stopSync?.();
     };
-  }, [isFirstScreenRendered, account]);
+  }, [isFirstScreenRendered, account, reminders, widgets]);
 }

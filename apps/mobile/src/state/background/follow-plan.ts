@@ -32,8 +32,11 @@ export function followPlan(
     return (waiting ??= inTurn(publishLatest).catch(warnOf("Updating reminders or widgets")));
   }
 
-  engine.store.subscribe(({ records, outlook }, before) => {
-    if (records !== before.records || outlook !== before.outlook) void refresh();
+  engine.store.subscribe(({ status, records, outlook }, before) => {
+    if (status === "loading") return;
+    // A start that changes no record leaves the first call to the screens or the background refresh.
+    const isReplanned = outlook !== before.outlook && before.status !== "loading";
+    if (records !== before.records || isReplanned) void refresh();
   });
   return refresh;
 }

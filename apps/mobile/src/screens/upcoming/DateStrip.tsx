@@ -69,8 +69,9 @@ export function DateStrip({ days, selected, onSelect }: DateStripProps): ReactEl
   const centred = ((index + 0.5) * contentWidth) / days.length - width / 2;
 
   useEffect(() => {
-    if (index >= 0) scroller.current?.scrollTo({ x: Math.max(centred, 0), animated });
-  }, [index, centred, animated]);
+    if (index < 0 || width === 0) return;
+    scroller.current?.scrollTo({ x: Math.max(centred, 0), animated });
+  }, [index, width, centred, animated]);
 
   return (
     <Card padded={false} className="mx-[16px] mb-1 p-1.5">

@@ -22,9 +22,20 @@ input {
   padding: 0;
 }
 
-/* The layout defaults of a View. */
-button {
+/* The defaults of a View and a Text. `:where` gives utility classes precedence. */
+:where(.plain-text) {
   position: relative;
+  box-sizing: border-box;
+  display: inline;
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+:where(.plain-view, button) {
+  position: relative;
+  box-sizing: border-box;
+  border: 0 solid;
   z-index: 0;
   display: flex;
   flex: none;
@@ -33,6 +44,9 @@ button {
   align-items: stretch;
   min-width: 0;
   min-height: 0;
+}
+
+button {
   background: none;
   text-align: inherit;
   cursor: pointer;

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
 
+import { PlainText } from "./PlainElements";
+
 const WEIGHTS = {
   regular: "font-regular",
   medium: "font-medium",
@@ -45,14 +47,21 @@ export function AppText({
   weight,
   heading,
   className = "",
+  children,
   ...props
 }: Props): ReactNode {
   const [size, usualWeight] = VARIANTS[variant];
+  const classNames = `${size} ${WEIGHTS[weight ?? usualWeight]} ${TONES[tone]} ${className}`;
+  if (!heading && Object.keys(props).length === 0) {
+    return <PlainText className={classNames}>{children}</PlainText>;
+  }
   return (
     <Text
       {...(heading && { role: "heading", "aria-level": heading })}
-      className={`${size} ${WEIGHTS[weight ?? usualWeight]} ${TONES[tone]} ${className}`}
+      className={classNames}
       {...props}
-    />
+    >
+      {children}
+    </Text>
   );
 }

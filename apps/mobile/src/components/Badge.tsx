@@ -1,10 +1,10 @@
 import type { Context } from "@hourfern/core/records";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { CONTEXT_LABELS } from "@/lib/labels";
 
 import { AppText } from "./AppText";
+import { PlainView } from "./PlainElements";
 
 const SURFACES = {
   accent: "bg-tint",
@@ -22,11 +22,11 @@ export function Badge({
   tone?: keyof typeof SURFACES;
 }): ReactNode {
   return (
-    <View className={`max-w-full rounded-full px-2 py-0.5 ${SURFACES[tone]}`}>
+    <PlainView className={`max-w-full rounded-full px-2 py-0.5 ${SURFACES[tone]}`}>
       <AppText variant="caption" weight="semibold" tone={tone}>
         {label}
       </AppText>
-    </View>
+    </PlainView>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { Task } from "@hourfern/core/records";
 import type { ReactElement, ReactNode } from "react";
-import { View, type AccessibilityProps } from "react-native";
+import type { AccessibilityProps } from "react-native";
 
 import { useOpenTask, useSelectedTaskId } from "@/lib/navigation";
 
 import { AppText } from "./AppText";
 import { Card } from "./Card";
+import { PlainView } from "./PlainElements";
 import { useUnlessSwiping } from "./swipe/SwipeActions";
 import { Tappable } from "./Tappable";
 import { TickCircle } from "./TickCircle";
@@ -63,7 +64,9 @@ export function TaskCard({
         >
           {task.title}
         </AppText>
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">{children}</View>
+        <PlainView className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          {children}
+        </PlainView>
       </Tappable>
       {trailing}
     </Card>

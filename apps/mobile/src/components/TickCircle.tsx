@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { Icon } from "./Icon";
+import { PlainView } from "./PlainElements";
 import { Tappable } from "./Tappable";
 
 interface TickCircleProps {
@@ -19,11 +19,11 @@ export function TickCircle({ checked, label, onPress }: TickCircleProps): ReactE
       onPress={onPress}
       className="min-h-[44px] w-[50px] items-center justify-center self-stretch rounded-lg"
     >
-      <View
+      <PlainView
         className={`h-[28px] w-[28px] items-center justify-center rounded-full border-[1.5px] border-accent ${checked ? "bg-accent" : ""}`}
       >
         {checked && <Icon name="checkmark" size={18} tone="onAccent" />}
-      </View>
+      </PlainView>
     </Tappable>
   );
 }

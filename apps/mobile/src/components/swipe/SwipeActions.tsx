@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
+import { PlainView } from "../PlainElements";
 import type { SwipeDirection } from "./swipe-rules";
 import { SwipeGesture } from "./SwipeGesture";
 
@@ -46,11 +47,11 @@ interface SwipeActionsProps extends Record<SwipeDirection, { label: string; run:
 export function SwipeActions({ children, ...actions }: SwipeActionsProps): ReactElement {
   const [direction, setDirection] = useState<SwipeDirection | null>(null);
   return (
-    <View className={direction ? "overflow-hidden rounded-lg" : ""}>
+    <PlainView className={direction ? "overflow-hidden rounded-lg" : ""}>
       {direction && <Backdrop direction={direction} label={actions[direction].label} />}
       <SwipeGesture onDirectionChange={setDirection} onCommit={(side) => actions[side].run()}>
         <SwipingContext value={direction !== null}>{children}</SwipingContext>
       </SwipeGesture>
-    </View>
+    </PlainView>
   );
 }

@@ -34,6 +34,8 @@ try {
     await page.getByRole("button", { name }).click();
   }
   await page.getByRole("tab", { name: "Tasks" }).click();
+  // The list renders only the rows near its viewport, and their order depends on the weekday.
+  await page.getByRole("searchbox").fill("portfolio");
   await page.getByText("Update portfolio").last().waitFor();
   await expect(page.getByRole("heading", { name: "Tasks" })).toHaveCSS("font-size", "30px");
   console.log("The dev server shows the styled app with the sample week");
